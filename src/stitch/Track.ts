@@ -1,0 +1,104 @@
+import type { Axis } from '@/helpers/geometry';
+import { addBarVotes, noBarVotes, type BarVotes } from './barVotes';
+import { toSheet, type Sheet } from './sheet';
+import type { Strip } from './strip';
+import type { Evidence } from './weighShift';
+
+/** Memory follows the page, not the clock: only a few sheets are kept within this share of a screen. */
+const NEIGHBOURHOOD = 0.1;
+const SHEETS_NEARBY = 2;
+/** The bars are plain after this many moves, and later ones add only cost. */
+const BAR_MOVES = 16;
+/** A shift this far from a whole row is no measuring error. */
+const CLEAR_FRACTION = 0.2;
+/** Less travel than this share of a screen is a nudge. */
+const SMALLEST_SCROLL = 0.02;
+
+/** An unbroken stretch of a recording, in which every frame's place on the page is known. */
+export class Track {
+  readonly axis: Axis;
+  readonly length: number;
+  readonly votes: BarVotes;
+  sheets: Sheet[] = [];
+  /** The latest frame, and its sheet, which may not have been worth keeping. */
+  strip: Strip;
+  current: Sheet;
+  highest = 0;
+  lowest = 0;
+  private position = 0;
+  private moves = 0;
+  private fractions = 0;
+
+  constructor(
+    /** Kept to tell which app this is. */
+    readonly opening: Strip,
+    readonly since: number,
+  ) {
+    this.axis = opening.axis;
+    this.length = opening.length;
+    this.votes = noBarVotes(opening.length);
+    this.strip = opening;
+    this.current = this.keep(opening, since, 0);
+  }
+
+  /** In screens. */
+  get travel(): number {
+    return (this.lowest - this.highest) / this.length;
+  }
+
+  get scrolled(): boolean {
+    return this.travel >= SMALLEST_SCROLL;
+  }
+
+  /** Nothing changed. The later frame is kept: the encoder has caught up and the indicator faded. */
+  stay(strip: Strip, seconds: number, elapsed: number): void {
+    const { held } = this.current;
+    this.sheets = this.sheets.filter((sheet) => sheet !== this.current);
+    this.keep(strip, seconds, held + elapsed);
+  }
+
+  /** Something changed on the page, which did not move. */
+  change(strip: Strip, seconds: number): void {
+    this.keep(strip, seconds, 0);
+  }
+
+  move(strip: Strip, seconds: number, evidence: Evidence): void {
+    if (this.moves++ < BAR_MOVES) {
+      addBarVotes(this.votes, this.strip, strip, evidence);
+    }
+    // Screens scroll by whole rows. Fractions add up only in a recording that was scaled.
+    const whole = Math.round(evidence.shift);
+    const clear = Math.abs(evidence.shift - whole) > CLEAR_FRACTION;
+    if (clear) this.fractions++;
+    const scaled = this.fractions > this.moves / 4;
+    this.position += scaled ? evidence.shift : whole;
+    this.keep(strip, seconds, 0);
+  }
+
+  private keep(strip: Strip, seconds: number, held: number): Sheet {
+    const top = Math.round(this.position);
+    this.highest = Math.min(this.highest, top);
+    this.lowest = Math.max(this.lowest, top);
+    this.strip = strip;
+    this.current = toSheet(strip, seconds, top, held);
+    this.sheets.push(this.current);
+    this.thinOut(top);
+    return this.current;
+  }
+
+  /** Keeps the best sheet at each end of the page, and elsewhere those that stood longest. */
+  private thinOut(top: number): void {
+    const nearby = this.sheets
+      .filter(
+        (sheet) => Math.abs(sheet.top - top) < NEIGHBOURHOOD * this.length,
+      )
+      .sort((a, b) => b.held - a.held || a.id - b.id);
+    const ends = [this.highest, this.lowest].map((end) =>
+      nearby.find((sheet) => sheet.top === end),
+    );
+    const spare = nearby
+      .filter((sheet) => !ends.includes(sheet) && sheet !== this.current)
+      .slice(SHEETS_NEARBY);
+    this.sheets = this.sheets.filter((sheet) => !spare.includes(sheet));
+  }
+}

@@ -1,0 +1,132 @@
+import { findConflicts, type Conflicts } from './findConflicts';
+import { COLUMNS, GRAIN } from './grid';
+import type { Pace } from './pacer';
+import { BAND, rowOf, type Sheet } from './sheet';
+import type { Bars } from './types';
+
+/** For each band of one sheet. A cell that is surely covered costs 1. */
+export interface Costs {
+  /** Of showing the band from this sheet. */
+  show: Float32Array;
+  /** How much other sheets disagree here, whoever is to blame: a poor place for a seam. */
+  unrest: Float32Array;
+}
+
+/** A band is spoiled by a few covered cells; more make it little worse. */
+const MOST_CELLS = 3;
+/** Far above any conflict, and rising with depth, so that a bar shows only where nothing else can. */
+const IN_A_BAR = 10;
+/** Pills, buttons and shadows gather in this share of the page next to each bar. */
+const FRINGE = 0.2;
+const IN_THE_FRINGE = 0.12;
+/** A screenful from a moving frame costs less than a seam, so this only breaks ties. */
+const IN_MOTION = 0.004;
+
+/** How far a band lies from the nearer bar, as a share of the rows between the bars. */
+const insetOf = (sheet: Sheet, band: number, bars: Bars): number => {
+  const row = rowOf(sheet, band);
+  const inset = Math.min(
+    row - bars.start,
+    sheet.length - bars.end - BAND - row,
+  );
+  return inset / Math.max(1, sheet.length - bars.start - bars.end);
+};
+
+/** How much a cell looks like something laid over the page, from 0 to 1. */
+const suspicionOf = (
+  sheets: Sheet[],
+  index: number,
+  band: number,
+  column: number,
+): number => {
+  const { bands, firstBand, ground } = sheets[index];
+  const cell = (band - firstBand) * COLUMNS + column;
+  const grey = bands[cell];
+  if (column === 0 || column === COLUMNS - 1) {
+    // An indicator stands out from the cell beside it.
+    const beside = bands[column === 0 ? cell + 1 : cell - 1];
+    const apart = Math.min(Math.abs(grey - beside), Math.abs(grey - ground));
+    return Math.min(1, apart / (3 * GRAIN));
+  }
+  if (Math.abs(grey - ground) <= GRAIN) return 0;
+  // A button is at the same place on screen in the next sheet too.
+  const before = sheets[index - 1]?.bands[cell];
+  const after = sheets[index + 1]?.bands[cell];
+  return Math.abs(grey - before) <= GRAIN || Math.abs(grey - after) <= GRAIN
+    ? 1
+    : 0;
+};
+
+interface Ledger extends Costs {
+  witnesses: Uint8Array;
+}
+
+const shareBlame = (
+  sheets: Sheet[],
+  ledgers: Ledger[],
+  { upper, lower, firstBand, masks }: Conflicts,
+  bars: Bars,
+): void => {
+  const [a, b] = [sheets[upper], sheets[lower]];
+  const [ofA, ofB] = [ledgers[upper], ledgers[lower]];
+  for (let i = 0; i < masks.length; i++) {
+    const band = firstBand + i;
+    const inA = band - a.firstBand;
+    const inB = band - b.firstBand;
+    ofA.witnesses[inA]++;
+    ofB.witnesses[inB]++;
+    if (masks[i] === 0) continue;
+    let cells = 0;
+    let lean = 0;
+    for (let rest = masks[i]; rest && cells < MOST_CELLS; rest &= rest - 1) {
+      const column = 31 - Math.clz32(rest & -rest);
+      lean +=
+        suspicionOf(sheets, upper, band, column) -
+        suspicionOf(sheets, lower, band, column);
+      cells++;
+    }
+    // Failing other signs, the sheet that has the band nearer to a bar is the covered one.
+    const nearer = insetOf(b, band, bars) - insetOf(a, band, bars);
+    const onA = cells * (0.5 + 0.3 * nearer) + 0.35 * lean;
+    ofA.show[inA] += onA;
+    ofB.show[inB] += cells - onA;
+    ofA.unrest[inA] += cells;
+    ofB.unrest[inB] += cells;
+  }
+};
+
+/**
+ * Whatever floats over the page makes one sheet disagree with all the others that show those rows,
+ * while each of them disagrees only with it. `sheets` are in page order.
+ */
+export const coverCosts = async (
+  sheets: Sheet[],
+  bars: Bars,
+  pace: Pace,
+): Promise<Costs[]> => {
+  const ledgers = sheets.map(({ bandCount }) => ({
+    show: new Float32Array(bandCount),
+    unrest: new Float32Array(bandCount),
+    witnesses: new Uint8Array(bandCount),
+  }));
+  for (const conflicts of await findConflicts(sheets, bars, pace)) {
+    shareBlame(sheets, ledgers, conflicts, bars);
+    await pace();
+  }
+  for (const [index, sheet] of sheets.entries()) {
+    const { show, unrest, witnesses } = ledgers[index];
+    const motion = sheet.held > 0 ? 0 : IN_MOTION;
+    for (let i = 0; i < show.length; i++) {
+      const inset = insetOf(sheet, sheet.firstBand + i, bars);
+      const place =
+        inset < 0
+          ? IN_A_BAR * (1 - inset)
+          : IN_THE_FRINGE * Math.max(0, 1 - inset / FRINGE);
+      const heard = witnesses[i] || 1;
+      show[i] = show[i] / heard + place + motion;
+      unrest[i] /= heard;
+    }
+    await pace();
+  }
+  return ledgers;
+};

@@ -1,0 +1,93 @@
+import type { Comparison } from './compareStrips';
+import { doubtOf } from './judgeShifts';
+import type { Evidence } from './weighShift';
+
+/** Part of the screen's length, in shares of it. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+/** What happened between two frames. `closer` asks for a frame in between. */
+export type Step =
+  | { kind: 'moved'; evidence: Evidence; span: Span }
+  | { kind: 'changed'; span: Span }
+  | { kind: 'still' }
+  | { kind: 'closer' }
+  | { kind: 'lost' };
+
+/** What is known when a step is judged. */
+export interface Context {
+  /** Seconds between the two frames. */
+  gap: number;
+  /** Whether there may be another frame between them. */
+  canSplit: boolean;
+  /** Rows a second, over the step before. */
+  speed: number;
+  /** Where the screen last scrolled. */
+  viewport?: Span;
+  /** Where it has been seen to change without scrolling, in this pause. */
+  animated?: Span;
+}
+
+/** A longer jump, in screens, leaves some rows seen only once, perhaps under a button. */
+const LONGEST_JUMP = 0.45;
+/** Frames this close, in seconds, show the same page unless it was replaced outright. */
+const BRIEF = 0.13;
+/** A page cannot leave the screen this quickly, so what did not scroll by then changed in place. */
+const INSTANT = 0.04;
+/** A change over this much of the viewport is another page. */
+const WHOLE_VIEWPORT = 0.85;
+const SLACK = 0.07;
+
+const lengthOf = ({ from, to }: Span): number => to - from;
+
+/** Among several possible shifts, the one that carries on at about the speed before. */
+const likeliest = (
+  { possible, changes }: Comparison,
+  { gap, speed, canSplit }: Context,
+): Evidence | undefined => {
+  const best = possible.at(0);
+  if (!best || gap > BRIEF) return undefined;
+  const rivals = possible.filter(
+    (other) =>
+      Math.abs(other.shift - best.shift) > 2 &&
+      doubtOf(other) < 2 * doubtOf(best) &&
+      3 * other.hits > best.hits,
+  );
+  const off = ({ shift }: Evidence): number => Math.abs(shift - speed * gap);
+  if (rivals.length === 0) {
+    return off(best) < 0.15 * changes.screen ? best : undefined;
+  }
+  if (canSplit) return undefined;
+  const [nearest, next] = [best, ...rivals].sort((a, b) => off(a) - off(b));
+  return 3 * off(nearest) < off(next) ? nearest : undefined;
+};
+
+export const judgeStep = (comparison: Comparison, context: Context): Step => {
+  const { count, held, from, to, screen } = comparison.changes;
+  const { canSplit, gap, viewport, animated } = context;
+  if (count === 0) return { kind: 'still' };
+  const span = { from, to };
+  const evidence = comparison.sure ?? likeliest(comparison, context);
+  if (evidence && Math.round(evidence.shift) === 0)
+    return { kind: 'changed', span };
+  if (evidence) {
+    const far = Math.abs(evidence.shift) > LONGEST_JUMP * screen;
+    return far && canSplit
+      ? { kind: 'closer' }
+      : { kind: 'moved', evidence, span };
+  }
+  const replaced =
+    viewport &&
+    !held.among &&
+    lengthOf(span) > WHOLE_VIEWPORT * lengthOf(viewport);
+  if ((held.above || held.among || held.below) && !replaced) {
+    const known =
+      animated && from > animated.from - SLACK && to < animated.to + SLACK;
+    const slight = lengthOf(span) < SLACK;
+    if (known || slight || gap <= INSTANT || !canSplit)
+      return { kind: 'changed', span };
+  }
+  return { kind: canSplit ? 'closer' : 'lost' };
+};

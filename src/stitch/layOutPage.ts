@@ -1,0 +1,83 @@
+import { chooseRows, type Piece } from './chooseRows';
+import { coverCosts } from './coverCosts';
+import { ownBar } from './ownBars';
+import type { Pace } from './pacer';
+import { bottomOf, type Sheet } from './sheet';
+import type { Bars, Cut } from './types';
+
+/** One unbroken stretch of page. */
+export interface Page {
+  pieces: Piece[];
+  bars: Bars;
+}
+
+export interface SheetCut extends Cut {
+  id: number;
+}
+
+/** How many other sheets are asked whether the first or last screen has the usual bars. */
+const BAR_WITNESSES = 3;
+
+/** Chooses which sheet shows each row. `usual` is what the bars hide in most sheets. */
+export const layOutPage = async (
+  unordered: Sheet[],
+  usual: Bars,
+  pace: Pace,
+): Promise<Page> => {
+  const sheets = [...unordered].sort(
+    (a, b) => a.top - b.top || b.held - a.held || a.id - b.id,
+  );
+  const last = sheets.reduce(
+    (best, sheet, index) =>
+      bottomOf(sheet) > bottomOf(sheets[best]) ? index : best,
+    0,
+  );
+  const costs = await coverCosts(sheets, usual, pace);
+  const pieces = await chooseRows(sheets, costs, last, pace);
+  const used = pieces.map(({ sheet }) => sheet);
+  const start = ownBar(
+    sheets[0],
+    used.slice(-BAR_WITNESSES),
+    usual.start,
+    false,
+  );
+  await pace();
+  const end = ownBar(
+    sheets[last],
+    used.slice(0, BAR_WITNESSES),
+    usual.end,
+    true,
+  );
+  // Dropping the bars must leave something of the first and the last piece.
+  const room = (piece: Piece): number => piece.to - piece.from - 1;
+  return {
+    pieces,
+    bars: {
+      start: Math.min(start, room(pieces[0])),
+      end: Math.min(end, room(pieces[pieces.length - 1])),
+    },
+  };
+};
+
+/** Pages follow one another whole, with `between` as the seam that opens each after the first. */
+export const cutsOf = (
+  pages: Pick<Page, 'pieces'>[],
+  between: (page: number) => Cut['seam'],
+): SheetCut[] =>
+  pages.flatMap(({ pieces }, page) =>
+    pieces.map(({ sheet, from, to }, index): SheetCut => {
+      const opening = page === 0 ? 'untouched' : between(page);
+      return {
+        id: sheet.id,
+        trimStart: index === 0 ? 0 : from - sheet.top,
+        trimEnd: index === pieces.length - 1 ? 0 : bottomOf(sheet) - to,
+        overlap: 0,
+        seam: index === 0 ? opening : 'matched',
+      };
+    }),
+  );
+
+export const outerBarsOf = (pages: Page[]): Bars => ({
+  start: pages.at(0)?.bars.start ?? 0,
+  end: pages.at(-1)?.bars.end ?? 0,
+});

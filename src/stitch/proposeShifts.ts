@@ -1,0 +1,90 @@
+import type { Side } from './findChanges';
+import { COLUMN_BITS, COLUMNS } from './grid';
+
+export interface Proposal {
+  shift: number;
+  /** Each landmark has one vote, shared among its look-alikes, so rare detail counts most. */
+  votes: number;
+}
+
+/** A landmark with more look-alikes than this says nothing about where it went. */
+const MOST_LOOK_ALIKES = 24;
+/** How far the greys around two landmarks may differ, in all, for them to look alike. */
+const LIKENESS = 40;
+/** Landmarks wander by a row under noise, so nearer peaks than this are one peak. */
+const PEAK_RADIUS = 3;
+const FEWEST_VOTES = 1.5;
+
+/** The column, and roughly the greys above and below. */
+const keysOf = ({ strip: { grey }, moving }: Side): Int32Array => {
+  const reach = 3 * COLUMNS;
+  const lastColumn = COLUMNS - 1;
+  const keys = new Int32Array(moving.length);
+  for (let i = 0, n = moving.length; i < n; i++) {
+    const cell = moving[i];
+    const above = (grey[cell - reach] + 6) / 20;
+    const below = (grey[cell + reach] + 6) / 20;
+    keys[i] = ((cell & lastColumn) << 8) | (above << 4) | below;
+  }
+  return keys;
+};
+
+/** Votes for each shift, which is stored `b`'s length further on to keep it positive. */
+const countVotes = (a: Side, b: Side): Float32Array => {
+  const { abs } = Math;
+  const heads = new Int32Array(COLUMNS << 8);
+  const links = new Int32Array(a.moving.length + 1);
+  const keysA = keysOf(a);
+  for (let i = 0, n = keysA.length; i < n; i++) {
+    links[i + 1] = heads[keysA[i]];
+    heads[keysA[i]] = i + 1;
+  }
+  const votes = new Float32Array(a.strip.length + b.strip.length);
+  const alike = new Int32Array(MOST_LOOK_ALIKES);
+  const [greyA, greyB, cellsA] = [a.strip.grey, b.strip.grey, a.moving];
+  const [far, bits, zero] = [5 * COLUMNS, COLUMN_BITS, b.strip.length];
+  const keysB = keysOf(b);
+  for (let i = 0, n = keysB.length; i < n; i++) {
+    const cell = b.moving[i];
+    const left = greyB[cell - 1];
+    const right = greyB[cell + 1];
+    let count = 0;
+    let link = heads[keysB[i]];
+    for (let tries = 0; link && tries < MOST_LOOK_ALIKES; tries++) {
+      const other = cellsA[link - 1];
+      link = links[link];
+      const beside =
+        abs(greyA[other - 1] - left) + abs(greyA[other + 1] - right);
+      if (beside > LIKENESS) continue;
+      const beyond =
+        abs(greyA[other - far] - greyB[cell - far]) +
+        abs(greyA[other + far] - greyB[cell + far]);
+      if (beside + beyond <= LIKENESS) alike[count++] = (other - cell) >> bits;
+    }
+    if (link) continue;
+    for (let k = 0; k < count; k++) votes[alike[k] + zero] += 1 / count;
+  }
+  return votes;
+};
+
+/** The likeliest distances from `a`'s first row down to `b`'s, best first, each within a row or two. */
+export const proposeShifts = (a: Side, b: Side, most: number): Proposal[] => {
+  const votes = countVotes(a, b);
+  const peaks: Proposal[] = [];
+  for (let at = 1, end = votes.length - 1; at < end; at++) {
+    const here = votes[at];
+    if (here === 0 || here < votes[at - 1] || here <= votes[at + 1]) continue;
+    const sum = votes[at - 1] + here + votes[at + 1];
+    if (sum >= FEWEST_VOTES) {
+      peaks.push({ shift: at - b.strip.length, votes: sum });
+    }
+  }
+  const chosen: Proposal[] = [];
+  for (const peak of peaks.sort((x, y) => y.votes - x.votes)) {
+    if (chosen.length === most) break;
+    const near = (other: Proposal): boolean =>
+      Math.abs(other.shift - peak.shift) <= PEAK_RADIUS;
+    if (!chosen.some(near)) chosen.push(peak);
+  }
+  return chosen;
+};

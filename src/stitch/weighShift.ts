@@ -1,0 +1,115 @@
+import { BIN_BITS, checkLandmarks, type Tally } from './checkLandmarks';
+import type { Changes } from './findChanges';
+import { DEEPEST_BAR, USUAL_BAR } from './grid';
+
+/** The case for and against one shift. */
+export interface Evidence {
+  /** How far `b`'s first row lies below `a`'s. */
+  shift: number;
+  /** Landmarks that are where the shift puts them. */
+  hits: number;
+  /** Landmarks that are not, and that no bar explains. */
+  misses: number;
+  /** Hits that are further off than this pair's noise: a different digit, say. */
+  flaws: number;
+  /** How many columns and bins of rows hold hits. A lone rule or icon matches anywhere. */
+  columns: number;
+  bins: number;
+  /** The rows of the lower strip from the first hit to the last. */
+  from: number;
+  to: number;
+}
+
+/** A bin is left to the bars only if it has more than one miss for every two hits. */
+const MISS_WEIGHT = 2;
+/** Detail that one image alone has, where a deep bar could be, is half as bad as a miss. */
+const STRAY_WEIGHT = 0.5;
+
+const sum = (counts: Int32Array, from: number, to: number): number => {
+  let total = 0;
+  for (let bin = from; bin < to; bin++) total += counts[bin];
+  return total;
+};
+
+/** The best run of bins that starts by `latestStart` and lasts until `earliestEnd`. */
+const bestRun = (
+  gains: Int32Array,
+  latestStart: number,
+  earliestEnd: number,
+): [number, number] => {
+  let run: [number, number] = [0, gains.length];
+  let [best, total, lowest, start] = [-Infinity, 0, 0, 0];
+  for (let bin = 0; bin < gains.length; bin++) {
+    if (bin <= latestStart && total <= lowest) {
+      lowest = total;
+      start = bin;
+    }
+    total += gains[bin];
+    if (bin + 1 >= earliestEnd && total - lowest > best) {
+      best = total - lowest;
+      run = [start, bin + 1];
+    }
+  }
+  return run;
+};
+
+const countFlaws = (tallies: Tally[], from: number, to: number): number => {
+  const byError = new Int32Array(256);
+  for (const { found } of tallies) {
+    const { bins, errors, count } = found;
+    for (let i = 0; i < count; i++) {
+      if (bins[i] >= from && bins[i] < to) byError[errors[i]]++;
+    }
+  }
+  const half = sum(byError, 0, 256) / 2;
+  let median = 0;
+  for (let seen = byError[0]; seen < half; seen += byError[median]) median++;
+  return sum(byError, Math.min(4 + 4 * median, 256), 256);
+};
+
+const countBits = (bits: number): number =>
+  (bits >>> 0).toString(2).replace(/0/g, '').length;
+
+export const weighShift = (changes: Changes, shift: number): Evidence => {
+  const { a, b, screen } = changes;
+  const [upper, lower] = shift < 0 ? [b, a] : [a, b];
+  const down = Math.abs(shift);
+  const upperEnd = upper.strip.length - down;
+  const binOf = (row: number): number => Math.max(0, row) >> BIN_BITS;
+  const count = binOf(Math.min(lower.strip.length, upperEnd)) + 1;
+  const ofLower = checkLandmarks(lower, upper.strip, down, true, count);
+  const ofUpper = checkLandmarks(upper, lower.strip, -down, false, count);
+  const hits = ofLower.hits.map((n, bin) => n + ofUpper.hits[bin]);
+  const misses = ofLower.misses.map((n, bin) => n + ofUpper.misses[bin]);
+
+  // The shared rows begin under the lower strip's top bar and end under the upper one's bottom bar.
+  const head = (bar: number): number =>
+    binOf(screen * Math.max(bar, changes.from + bar - USUAL_BAR));
+  const tail = (bar: number): number =>
+    Math.min(
+      count,
+      binOf(
+        upperEnd - screen * Math.max(bar, 1 - changes.to + bar - USUAL_BAR),
+      ),
+    );
+  const [from, to] = bestRun(
+    hits.map((n, bin) => n - MISS_WEIGHT * misses[bin]),
+    head(DEEPEST_BAR),
+    tail(DEEPEST_BAR),
+  );
+  const strays =
+    sum(ofLower.misses, head(USUAL_BAR), from) +
+    sum(ofUpper.misses, to, tail(USUAL_BAR));
+  const filled: number[] = [];
+  for (let bin = from; bin < to; bin++) if (hits[bin] > 0) filled.push(bin);
+  return {
+    shift,
+    hits: sum(hits, from, to),
+    misses: sum(misses, from, to) + STRAY_WEIGHT * strays,
+    flaws: countFlaws([ofLower, ofUpper], from, to),
+    columns: countBits(ofLower.columns | ofUpper.columns),
+    bins: filled.length,
+    from: (filled.at(0) ?? 0) << BIN_BITS,
+    to: ((filled.at(-1) ?? -1) + 1) << BIN_BITS,
+  };
+};

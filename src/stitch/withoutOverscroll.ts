@@ -1,0 +1,71 @@
+import { COLUMNS, GRAIN } from './grid';
+import { BAND, bottomOf, type Sheet } from './sheet';
+import type { Track } from './Track';
+import type { Bars } from './types';
+
+/** A rubber band gives at most about this share of the screen. */
+const LONGEST_PULL = 0.45;
+/** Android stretches the page instead, which passes for a scroll of up to this share. */
+const LONGEST_STRETCH = 0.015;
+
+/** Whether a stretch of page shows nothing but background, or a wallpaper that others have there too. */
+const isEmpty = (
+  sheet: Sheet,
+  from: number,
+  to: number,
+  others: Sheet[],
+): boolean => {
+  const { bands, firstBand } = sheet;
+  const end = (Math.floor(to / BAND) - 1 - firstBand) * COLUMNS;
+  const first = (Math.ceil(from / BAND) + 1 - firstBand) * COLUMNS;
+  for (let cell = first; cell < end; cell++) {
+    const column = cell % COLUMNS;
+    if (column === 0 || column === COLUMNS - 1) continue;
+    const grey = bands[cell];
+    if (Math.abs(grey - bands[first + column]) <= GRAIN) continue;
+    const fixed = others.filter(
+      (other) => Math.abs(other.bands[cell] - grey) <= GRAIN,
+    );
+    if (2 * fixed.length < others.length) return false;
+  }
+  return true;
+};
+
+/** The place that the page sprang back to from one end, if it was pulled past it. */
+const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
+  const { sheets, length, since, current } = track;
+  const extreme = atEnd ? track.lowest : track.highest;
+  const pulled = sheets.find(({ top }) => top === extreme);
+  // A recording that opens or closes there shows the page at rest.
+  if (!pulled || extreme === 0 || extreme === current.top) return extreme;
+  const pullOf = ({ top }: Sheet): number => Math.abs(top - extreme);
+  const others = sheets
+    .filter((sheet) => pullOf(sheet) > LONGEST_PULL * length)
+    .slice(0, 6);
+  const sprangTo = (rest: Sheet): boolean => {
+    if (pullOf(rest) < LONGEST_STRETCH * length) return true;
+    const [from, to] = atEnd
+      ? [bottomOf(rest) - bars.end, bottomOf(pulled) - bars.end]
+      : [pulled.top + bars.start, rest.top + bars.start];
+    return others.length > 0 && isEmpty(pulled, from, to, others);
+  };
+  const rests = sheets
+    .filter(
+      (sheet) => sheet.held > 0 || sheet.id === since || sheet === current,
+    )
+    .filter(
+      (sheet) => pullOf(sheet) > 0 && pullOf(sheet) < LONGEST_PULL * length,
+    )
+    .sort((a, b) => pullOf(a) - pullOf(b));
+  return rests.slice(0, 2).find(sprangTo)?.top ?? extreme;
+};
+
+/** A track's sheets, less those that show the empty space beyond an end of the page. */
+export const withoutOverscroll = (track: Track, bars: Bars): Sheet[] => {
+  const highest = restingTop(track, bars, false);
+  const lowest = restingTop(track, bars, true);
+  const inside = track.sheets.filter(
+    ({ top }) => top >= highest && top <= lowest,
+  );
+  return inside.length > 0 ? inside : track.sheets;
+};
