@@ -1,0 +1,86 @@
+import sharp from 'sharp';
+import { LIMITS } from '@/constants';
+import { messageOf } from '@/helpers/messageOf';
+import type { Pixels } from '@/stitch/types';
+import { fullFrames } from './ffmpeg/fullFrames';
+import { probeVideo, type Probe } from './ffmpeg/probeVideo';
+import { ShrunkStream } from './ffmpeg/ShrunkStream';
+import type { Video } from './types';
+
+export interface NodeVideo extends Video {
+  /** Many full-size frames from one pass, each with those of `times` that show it. */
+  readFrames: (
+    times: number[],
+  ) => AsyncGenerator<Pixels & { times: number[] }, void>;
+}
+
+const unreadable = (reason: string): Error =>
+  new Error(`Can't read this video. ${reason}`);
+
+const reasonFor = (error: unknown): string => {
+  const message = messageOf(error);
+  if (message.includes('ENOENT'))
+    return 'ffmpeg and ffprobe must be installed.';
+  if (message.includes('No such file')) return 'The file does not exist.';
+  return 'The file is damaged, or is not a video that can be decoded.';
+};
+
+const refuse = (error: unknown): never => {
+  throw unreadable(reasonFor(error));
+};
+
+const probeOrRefuse = async (path: string): Promise<Probe> => {
+  const probe = await probeVideo(path).catch(refuse);
+  if (!probe) throw unreadable('The file has no picture.');
+  if (Math.floor(probe.duration) > LIMITS.videoSeconds) {
+    throw unreadable(`It is longer than ${LIMITS.videoSeconds / 60} minutes.`);
+  }
+  return probe;
+};
+
+/** Opens the video file at `path` with ffmpeg. */
+export const openVideo = async (path: string): Promise<NodeVideo> => {
+  const probe = await probeOrRefuse(path);
+  const streams = new Map<string, ShrunkStream>();
+  const closeAllBut = async (keys: string[]): Promise<void> => {
+    for (const [key, stream] of streams) {
+      if (keys.includes(key)) continue;
+      streams.delete(key);
+      await stream.close();
+    }
+  };
+  async function* readFrames(
+    times: number[],
+  ): ReturnType<NodeVideo['readFrames']> {
+    try {
+      yield* fullFrames(probe, times);
+    } catch (error) {
+      refuse(error);
+    }
+  }
+  return {
+    width: probe.width,
+    height: probe.height,
+    duration: probe.duration,
+    read: async (seconds, sizes) => {
+      const keys = sizes.map(({ width, height }) => `${width}x${height}`);
+      await closeAllBut(keys);
+      const reads = keys.map((key, index) => {
+        const stream =
+          streams.get(key) ?? new ShrunkStream(probe, sizes[index]);
+        streams.set(key, stream);
+        return stream.read(seconds);
+      });
+      return Promise.all(reads).catch(refuse);
+    },
+    readFrames,
+    saveFrame: async (seconds) => {
+      for await (const { rgba, width, height } of readFrames([seconds])) {
+        const raw = { width, height, channels: 4 } as const;
+        return sharp(rgba, { raw }).png({ compressionLevel: 1 }).toBuffer();
+      }
+      throw unreadable('The file has no picture.');
+    },
+    close: () => closeAllBut([]),
+  };
+};
