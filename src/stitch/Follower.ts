@@ -8,6 +8,8 @@ import { Track } from './Track';
 
 /** A screen that never scrolled and stood for less than this, in seconds, was a transition. */
 const SHORTEST_STAY = 0.4;
+/** One frame at 24 a second. */
+const LONGEST_FRAME = 0.042;
 /** How many earlier pages a lost track is looked for on. */
 const PAGES_RECALLED = 2;
 
@@ -42,7 +44,8 @@ export class Follower {
   async take(frame: Frame, canSplit: boolean): Promise<boolean> {
     const gap = frame.seconds - this.last.seconds;
     const { speed, viewport, animated } = this;
-    const context = { gap, canSplit, speed, viewport, animated };
+    const { wholeRows } = this.track;
+    const context = { gap, canSplit, speed, wholeRows, viewport, animated };
     let axis = frame.has(this.track.axis) ? this.track.axis : 'vertical';
     let step = await this.judge(frame, axis, context);
     const across = otherAxis(axis);
@@ -73,10 +76,13 @@ export class Follower {
 
   private async apply(step: Step, frame: Frame, gap: number): Promise<void> {
     const strip = await frame.strip(this.track.axis);
-    this.speed = step.kind === 'moved' ? step.evidence.shift / gap : 0;
+    // Two reads that fall in one frame say nothing about whether the page stood still.
+    const repeated = step.kind === 'still' && gap < LONGEST_FRAME;
+    if (!repeated)
+      this.speed = step.kind === 'moved' ? step.evidence.shift / gap : 0;
     this.losses = step.kind === 'lost' ? this.losses + 1 : 0;
     if (step.kind === 'still') {
-      this.track.stay(strip, frame.seconds, gap);
+      this.track.stay(strip, frame.seconds, repeated ? 0 : gap);
     } else if (step.kind === 'moved') {
       this.track.move(strip, frame.seconds, step.evidence);
       this.viewport = step.span;
@@ -134,6 +140,8 @@ export class Follower {
   private switchTo(track: Track): void {
     this.tracks = this.tracks.filter(isWorthKeeping);
     if (!this.tracks.includes(track)) this.tracks.push(track);
+    this.track.interrupted = true;
+    track.interrupted = false;
     this.track = track;
     this.viewport = undefined;
     this.animated = undefined;

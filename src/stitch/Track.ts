@@ -1,5 +1,6 @@
 import type { Axis } from '@/helpers/geometry';
 import { addBarVotes, noBarVotes, type BarVotes } from './barVotes';
+import { isFractional } from './refineShift';
 import { toSheet, type Sheet } from './sheet';
 import type { Strip } from './strip';
 import type { Evidence } from './weighShift';
@@ -9,8 +10,8 @@ const NEIGHBOURHOOD = 0.1;
 const SHEETS_NEARBY = 2;
 /** The bars are plain after this many moves, and later ones add only cost. */
 const BAR_MOVES = 16;
-/** A shift this far from a whole row is no measuring error. */
-const CLEAR_FRACTION = 0.2;
+/** So many whole shifts, with hardly a fraction among them, are no accident. */
+const MOVES_TO_TELL = 5;
 /** Less travel than this share of a screen is a nudge. */
 const SMALLEST_SCROLL = 0.02;
 
@@ -25,6 +26,8 @@ export class Track {
   current: Sheet;
   highest = 0;
   lowest = 0;
+  /** Whether it ended because the screen turned into something else. */
+  interrupted = false;
   private position = 0;
   private moves = 0;
   private fractions = 0;
@@ -50,6 +53,10 @@ export class Track {
     return this.travel >= SMALLEST_SCROLL;
   }
 
+  get wholeRows(): boolean {
+    return this.moves >= MOVES_TO_TELL && this.fractions < this.moves / 10;
+  }
+
   /** Nothing changed. The later frame is kept: the encoder has caught up and the indicator faded. */
   stay(strip: Strip, seconds: number, elapsed: number): void {
     const { held } = this.current;
@@ -68,8 +75,7 @@ export class Track {
     }
     // Screens scroll by whole rows. Fractions add up only in a recording that was scaled.
     const whole = Math.round(evidence.shift);
-    const clear = Math.abs(evidence.shift - whole) > CLEAR_FRACTION;
-    if (clear) this.fractions++;
+    if (isFractional(evidence.shift)) this.fractions++;
     const scaled = this.fractions > this.moves / 4;
     this.position += scaled ? evidence.shift : whole;
     this.keep(strip, seconds, 0);

@@ -8,12 +8,21 @@ export const BIN_BITS = 3;
 /** How one strip's moving landmarks fare in the other, by bin of the lower strip's rows. */
 export interface Tally {
   hits: Int32Array;
-  misses: Int32Array;
-  /** For each hit: its bin, its column and how many greys it was off. */
+  /** Hits and misses by weight. */
+  support: Float32Array;
+  misses: Float32Array;
+  /** For each hit: its bin, and how many greys it was off. */
   found: { count: number; bins: Int32Array; errors: Uint8Array };
+  /** The landmarks that were not found as they are. */
+  astray: number[];
   /** One bit for each column that has a hit. */
   columns: number;
 }
+
+/** Text and the edges of things have this much contrast, or lie on the page's background. */
+const CRISP = 24;
+/** Softer detail may be a playing video, a wallpaper or a blur under glass, and counts for less. */
+const SOFT_WEIGHT = 0.15;
 
 /** Below this, a fraction of a row is measuring noise. */
 const SMALLEST_FRACTION = 0.12;
@@ -38,9 +47,12 @@ export const checkLandmarks = (
   const [first, end] = [RIM * COLUMNS, (other.length - RIM) * COLUMNS];
   const binBits = COLUMN_BITS + BIN_BITS;
   const hits = new Int32Array(binCount);
-  const misses = new Int32Array(binCount);
+  const support = new Float32Array(binCount);
+  const misses = new Float32Array(binCount);
+  const [crisp, soft, ownGround] = [CRISP, SOFT_WEIGHT, side.strip.ground];
   const bins = new Int32Array(moving.length);
   const errors = new Uint8Array(moving.length);
+  const astray: number[] = [];
   let count = 0;
   let columns = 0;
   for (let i = 0, n = moving.length; i < n; i++) {
@@ -63,8 +75,14 @@ export const checkLandmarks = (
       abs(below - down),
     );
     const bin = (isLower ? cell : there) >> binBits;
-    if (error <= 4 + abs(up - down) * (0.25 + blend / 2)) {
+    const contrast = up > down ? up - down : down - up;
+    const weight =
+      contrast >= crisp || abs(up - ownGround) < 3 || abs(down - ownGround) < 3
+        ? 1
+        : soft;
+    if (error <= 4 + contrast * (0.25 + blend / 2)) {
       hits[bin]++;
+      support[bin] += weight;
       columns |= 1 << cell;
       bins[count] = bin;
       errors[count++] = error;
@@ -72,8 +90,17 @@ export const checkLandmarks = (
       // Something that stands still over there (a button, a bar, a wallpaper) explains a miss.
       const hidden =
         abs(middle - ground) > grain && sameEdge(theirs, grey, there, 0);
-      if (!hidden) misses[bin]++;
+      if (hidden) continue;
+      misses[bin] += weight;
+      astray.push(cell);
     }
   }
-  return { hits, misses, found: { count, bins, errors }, columns };
+  return {
+    hits,
+    support,
+    misses,
+    found: { count, bins, errors },
+    astray,
+    columns,
+  };
 };

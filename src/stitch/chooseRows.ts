@@ -9,8 +9,8 @@ export interface Piece {
   to: number;
 }
 
-/** One more frame is worth it to avoid about twenty rows of a covered cell. */
-const SEAM = 5;
+/** One more frame is worth it to avoid about a dozen rows of a covered cell. */
+const SEAM = 3;
 /** A seam through a playing video or a button shows more than either does whole. */
 const SEAM_IN_UNREST = 6;
 const BANDS_A_STEP = 256;

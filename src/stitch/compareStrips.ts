@@ -1,7 +1,7 @@
 import { findChanges, type Changes } from './findChanges';
-import { judgeShifts, type Verdict } from './judgeShifts';
+import { doubtOf, judgeShifts, type Verdict } from './judgeShifts';
 import type { Pace } from './pacer';
-import { proposeShifts } from './proposeShifts';
+import { proposeShifts, type Proposal } from './proposeShifts';
 import { refineShift } from './refineShift';
 import type { Strip } from './strip';
 import { weighShift, type Evidence } from './weighShift';
@@ -20,7 +20,27 @@ export interface Effort {
 /** For screenshots, where a thin true overlap can have few votes and there is no second chance. */
 export const THOROUGH: Effort = { proposals: 12, voteShare: 0 };
 /** For video, where a frame in between settles any doubt. */
-export const QUICK: Effort = { proposals: 5, voteShare: 0.25 };
+export const QUICK: Effort = { proposals: 5, voteShare: 0.15 };
+
+/** A shift that fits this well and still proves nothing is one of many among look-alike rows. */
+const LOOK_ALIKE_DOUBT = 0.2;
+
+/**
+ * Where all rows look alike, every row's height is a likely shift. Only what missed under one of
+ * them (the digits, the names) can tell which is right, so that alone votes again.
+ */
+const proposeAgain = (
+  { a, b }: Changes,
+  { shift, astray }: Evidence,
+  most: number,
+): Proposal[] => {
+  const [upper, lower] = shift < 0 ? [b, a] : [a, b];
+  const telling = { strip: lower.strip, moving: new Int32Array(astray) };
+  return proposeShifts(upper, telling, most).map((proposal) => ({
+    ...proposal,
+    shift: shift < 0 ? -proposal.shift : proposal.shift,
+  }));
+};
 
 /** Finds how far the page moved between two screens, and how sure that is. */
 export const compareStrips = async (
@@ -30,17 +50,33 @@ export const compareStrips = async (
   pace: Pace,
 ): Promise<Comparison> => {
   const changes = findChanges(a, b);
+  if (changes.count === 0) return { changes, possible: [] };
   await pace();
-  const proposals =
-    changes.count > 0
-      ? proposeShifts(changes.a, changes.b, effort.proposals)
-      : [];
   const weighed: Evidence[] = [];
-  for (const { shift, votes } of proposals) {
-    if (votes < effort.voteShare * proposals[0].votes) break;
+  const weigh = async (proposals: Proposal[]): Promise<Verdict> => {
+    for (const { shift, votes } of proposals) {
+      if (votes < effort.voteShare * proposals[0].votes) break;
+      if (weighed.some((done) => Math.abs(done.shift - shift) < 2)) continue;
+      await pace();
+      weighed.push(weighShift(changes, refineShift(a, changes.b, shift)));
+    }
     await pace();
-    weighed.push(weighShift(changes, refineShift(a, changes.b, shift)));
+    return judgeShifts(weighed, changes);
+  };
+  let verdict = await weigh(
+    proposeShifts(changes.a, changes.b, effort.proposals),
+  );
+  const close = verdict.possible.filter(
+    (one) => doubtOf(one) < LOOK_ALIKE_DOUBT,
+  );
+  // Of the two directions, each has its own lower strip to ask.
+  for (const way of close.length > 1 ? [1, -1] : []) {
+    const widest = close
+      .filter(({ shift }) => way * shift > 0)
+      .sort((x, y) => y.hits - x.hits)
+      .at(0);
+    if (verdict.sure || !widest) continue;
+    verdict = await weigh(proposeAgain(changes, widest, effort.proposals));
   }
-  await pace();
-  return { changes, ...judgeShifts(weighed, changes) };
+  return { changes, ...verdict };
 };

@@ -1,3 +1,4 @@
+import { clamp } from '@/helpers/clamp';
 import { COLUMNS, GRAIN } from './grid';
 import type { Pace } from './pacer';
 import { BAND, bottomOf, type Sheet } from './sheet';
@@ -62,8 +63,12 @@ const withoutRestlessColumns = async (
     await pace();
   }
   const limit = RESTLESS_SHARE * Math.max(bands, FEWEST_BANDS);
+  // A long scroll indicator makes an outer column as restless, so that follows its neighbour.
   const steady = counts.reduce(
-    (mask, count, column) => (count > limit ? mask : mask | (1 << column)),
+    (mask, _, column) =>
+      counts[clamp(column, 1, COLUMNS - 2)] > limit
+        ? mask
+        : mask | (1 << column),
     0,
   );
   for (const { masks } of steady === -1 ? [] : all) {

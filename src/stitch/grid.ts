@@ -9,7 +9,7 @@ export const RIM = 6;
 export const GRAIN = 8;
 
 /** The share of the screen at each end where there is nearly always a bar. */
-export const USUAL_BAR = 0.14;
+export const USUAL_BAR = 0.15;
 
 /** The share of the screen at each end that bars, pinned strips and banners can reach. */
 export const DEEPEST_BAR = 0.3;

@@ -1,5 +1,7 @@
 import type { Changes } from './findChanges';
+import { isFractional } from './refineShift';
 import type { Evidence } from './weighShift';
+import { withoutLayers } from './withoutLayers';
 
 export interface Verdict {
   /** The one shift that the two screens prove by themselves. */
@@ -18,21 +20,40 @@ const POSSIBLE_SHARE = 0.25;
 const SMALLEST_PAGE = 0.3;
 
 /** The share of the detail that speaks against a shift. A small sample is assumed to hide some. */
-export const doubtOf = ({ hits, misses, flaws }: Evidence): number =>
-  (misses + flaws + 1) / (hits + misses + 1);
+export const doubtOf = ({ hits, support, misses, flaws }: Evidence): number =>
+  (misses + (flaws * support) / hits + 1) / (support + misses + 1);
 
-/** A thin overlap must be all but perfect; a long one may hold a button, a banner or a wallpaper. */
-const doubtAllowed = ({ bins }: Evidence): number =>
-  Math.min(0.35, 0.06 + bins * 0.004);
+/** With fewer hits than this in a sliver of the screen, a bubble's corner or one word may be all. */
+const SLIVER = { hits: 150, overlap: 0.35 };
+
+/** A little evidence must be all but perfect; much may hold a button, a glass bar or a wallpaper. */
+const doubtAllowed = (
+  { hits, bins, shift }: Evidence,
+  screen: number,
+): number => {
+  // A fraction of a row lets more things pass for each other.
+  const fewest = SLIVER.hits * (isFractional(shift) ? 2 : 1);
+  const sliver =
+    hits < fewest && screen - Math.abs(shift) < SLIVER.overlap * screen;
+  return sliver ? 0 : Math.min(0.35, 0.04 + hits / 2500 + bins / 250);
+};
 
 /** How many times as doubtful as the winner its rivals must be. */
 const MARGIN = 3;
+/** Or by how much more, where even the winner has much against it. */
+const CLEAR_LEAD = 0.25;
 
-const isPossible = ({ hits, misses, columns, bins }: Evidence): boolean =>
+const isPossible = ({
+  hits,
+  support,
+  misses,
+  columns,
+  bins,
+}: Evidence): boolean =>
   hits >= FEWEST_HITS &&
   columns >= FEWEST_COLUMNS &&
   bins >= FEWEST_BINS &&
-  hits >= POSSIBLE_SHARE * (hits + misses);
+  support >= POSSIBLE_SHARE * (support + misses);
 
 /** Movement inside a page that itself stood still. */
 const isInset = ({ held, from, to }: Changes): boolean =>
@@ -41,15 +62,17 @@ const isInset = ({ held, from, to }: Changes): boolean =>
 
 export const judgeShifts = (weighed: Evidence[], changes: Changes): Verdict => {
   if (isInset(changes)) return { possible: [] };
-  const possible = weighed
+  const possible = withoutLayers(weighed, changes.screen)
     .filter(isPossible)
     .sort((x, y) => doubtOf(x) - doubtOf(y));
   const best = possible.at(0);
-  if (!best || doubtOf(best) > doubtAllowed(best)) return { possible };
+  if (!best || doubtOf(best) > doubtAllowed(best, changes.screen))
+    return { possible };
   const rivalled = possible.some(
     (other) =>
       Math.abs(other.shift - best.shift) > 2 &&
-      doubtOf(other) < MARGIN * doubtOf(best),
+      doubtOf(other) <
+        Math.min(MARGIN * doubtOf(best), doubtOf(best) + CLEAR_LEAD),
   );
   return rivalled ? { possible } : { sure: best, possible };
 };

@@ -1,5 +1,6 @@
 import type { Comparison } from './compareStrips';
 import { doubtOf } from './judgeShifts';
+import { isFractional } from './refineShift';
 import type { Evidence } from './weighShift';
 
 /** Part of the screen's length, in shares of it. */
@@ -24,6 +25,8 @@ export interface Context {
   canSplit: boolean;
   /** Rows a second, over the step before. */
   speed: number;
+  /** Whether the page has so far moved by whole rows, as it does unless the video was scaled. */
+  wholeRows?: boolean;
   /** Where the screen last scrolled. */
   viewport?: Span;
   /** Where it has been seen to change without scrolling, in this pause. */
@@ -38,7 +41,13 @@ const BRIEF = 0.13;
 const INSTANT = 0.04;
 /** A change over this much of the viewport is another page. */
 const WHOLE_VIEWPORT = 0.85;
+/** About two lines of text, as a share of the screen. */
 const SLACK = 0.07;
+/** A playing video can cast this much doubt on a true shift; a fading panel casts more. */
+const MOST_DOUBT = 0.45;
+/** A move of fewer rows than this is mostly blur in a scaled video, and too small to lose a line. */
+const CREEP = 4;
+const FLAWLESS = 0.015;
 
 const lengthOf = ({ from, to }: Span): number => to - from;
 
@@ -49,6 +58,8 @@ const likeliest = (
 ): Evidence | undefined => {
   const best = possible.at(0);
   if (!best || gap > BRIEF) return undefined;
+  const creeps = !canSplit && Math.abs(best.shift) < CREEP;
+  if (doubtOf(best) > MOST_DOUBT && !creeps) return undefined;
   const rivals = possible.filter(
     (other) =>
       Math.abs(other.shift - best.shift) > 2 &&
@@ -59,7 +70,8 @@ const likeliest = (
   if (rivals.length === 0) {
     return off(best) < 0.15 * changes.screen ? best : undefined;
   }
-  if (canSplit) return undefined;
+  // Rows that are truly alike leave only the speed to go by.
+  if (canSplit || gap > INSTANT || doubtOf(best) > FLAWLESS) return undefined;
   const [nearest, next] = [best, ...rivals].sort((a, b) => off(a) - off(b));
   return 3 * off(nearest) < off(next) ? nearest : undefined;
 };
@@ -69,7 +81,15 @@ export const judgeStep = (comparison: Comparison, context: Context): Step => {
   const { canSplit, gap, viewport, animated } = context;
   if (count === 0) return { kind: 'still' };
   const span = { from, to };
-  const evidence = comparison.sure ?? likeliest(comparison, context);
+  // What moves by a fraction on such a page is a video that plays in it.
+  const fits = ({ shift }: Evidence): boolean =>
+    !context.wholeRows || !isFractional(shift);
+  const { sure, possible } = comparison;
+  const fitting = { ...comparison, possible: possible.filter(fits) };
+  const evidence =
+    sure && fits(sure)
+      ? sure
+      : (likeliest(fitting, context) ?? (canSplit ? undefined : sure));
   if (evidence && Math.round(evidence.shift) === 0)
     return { kind: 'changed', span };
   if (evidence) {

@@ -4,6 +4,9 @@ import { BAND, rowOf, type Sheet } from './sheet';
 /** More than a clock or a changed icon. */
 const FEWEST_CELLS = COLUMNS / 4;
 
+/** Nothing that pins itself is thinner than this share of the screen. */
+const THINNEST_STRIP = 0.015;
+
 /** Whether a row differs between two sheets at the same depth from one end of the screen. */
 const differs = (a: Sheet, b: Sheet, depth: number, end: boolean): boolean => {
   const cellAt = (sheet: Sheet): number => {
@@ -17,7 +20,10 @@ const differs = (a: Sheet, b: Sheet, depth: number, end: boolean): boolean => {
     const near = [-COLUMNS, 0, COLUMNS].map((by) => b.bands[inB + by + column]);
     const grey = a.bands[inA + column];
     const off = Math.max(Math.min(...near) - grey, grey - Math.max(...near));
-    if (off > GRAIN) cells++;
+    const edge = Math.abs(
+      a.bands[inA + column - COLUMNS] - a.bands[inA + column + COLUMNS],
+    );
+    if (off > GRAIN + edge) cells++;
   }
   return cells >= FEWEST_CELLS;
 };
@@ -44,7 +50,7 @@ export const ownBar = (
       end,
     );
     if (depth < STATUS_BAR * sheet.length || !settled) return usual;
-    return Math.max(0, depth - BAND);
+    return usual - depth < THINNEST_STRIP * sheet.length ? usual : depth;
   }
   return usual;
 };

@@ -11,6 +11,8 @@ export interface Proposal {
 const MOST_LOOK_ALIKES = 24;
 /** How far the greys around two landmarks may differ, in all, for them to look alike. */
 const LIKENESS = 40;
+/** The closest look-alike takes most of a vote, unless they differ by no more than noise. */
+const NOISE_SQUARED = 16;
 /** Landmarks wander by a row under noise, so nearer peaks than this are one peak. */
 const PEAK_RADIUS = 3;
 const FEWEST_VOTES = 1.5;
@@ -41,6 +43,7 @@ const countVotes = (a: Side, b: Side): Float32Array => {
   }
   const votes = new Float32Array(a.strip.length + b.strip.length);
   const alike = new Int32Array(MOST_LOOK_ALIKES);
+  const likeness = new Float32Array(MOST_LOOK_ALIKES);
   const [greyA, greyB, cellsA] = [a.strip.grey, b.strip.grey, a.moving];
   const [far, bits, zero] = [5 * COLUMNS, COLUMN_BITS, b.strip.length];
   const keysB = keysOf(b);
@@ -49,6 +52,7 @@ const countVotes = (a: Side, b: Side): Float32Array => {
     const left = greyB[cell - 1];
     const right = greyB[cell + 1];
     let count = 0;
+    let total = 0;
     let link = heads[keysB[i]];
     for (let tries = 0; link && tries < MOST_LOOK_ALIKES; tries++) {
       const other = cellsA[link - 1];
@@ -59,10 +63,15 @@ const countVotes = (a: Side, b: Side): Float32Array => {
       const beyond =
         abs(greyA[other - far] - greyB[cell - far]) +
         abs(greyA[other + far] - greyB[cell + far]);
-      if (beside + beyond <= LIKENESS) alike[count++] = (other - cell) >> bits;
+      const apart = beside + beyond + 2 * abs(greyA[other] - greyB[cell]);
+      if (apart > 2 * LIKENESS || beside + beyond > LIKENESS) continue;
+      likeness[count] = 1 / (NOISE_SQUARED + apart * apart);
+      total += likeness[count];
+      alike[count++] = (other - cell) >> bits;
     }
     if (link) continue;
-    for (let k = 0; k < count; k++) votes[alike[k] + zero] += 1 / count;
+    for (let k = 0; k < count; k++)
+      votes[alike[k] + zero] += likeness[k] / total;
   }
   return votes;
 };

@@ -8,7 +8,9 @@ export interface Evidence {
   shift: number;
   /** Landmarks that are where the shift puts them. */
   hits: number;
-  /** Landmarks that are not, and that no bar explains. */
+  /** Their weight: crisp detail counts in full, soft detail for less. */
+  support: number;
+  /** The weight of those that are not, and that no bar explains. */
   misses: number;
   /** Hits that are further off than this pair's noise: a different digit, say. */
   flaws: number;
@@ -18,6 +20,9 @@ export interface Evidence {
   /** The rows of the lower strip from the first hit to the last. */
   from: number;
   to: number;
+  /** The lower strip's misses. Among look-alike rows, they are what tells one row from another. */
+  astray: number[];
+  byBin: Pick<Tally, 'support' | 'misses'>;
 }
 
 /** A bin is left to the bars only if it has more than one miss for every two hits. */
@@ -25,7 +30,14 @@ const MISS_WEIGHT = 2;
 /** Detail that one image alone has, where a deep bar could be, is half as bad as a miss. */
 const STRAY_WEIGHT = 0.5;
 
-const sum = (counts: Int32Array, from: number, to: number): number => {
+/** The noise of a pair is the error that this share of its hits stay within. */
+const ORDINARY_SHARE = 0.9;
+
+const sum = (
+  counts: Int32Array | Float32Array,
+  from: number,
+  to: number,
+): number => {
   let total = 0;
   for (let bin = from; bin < to; bin++) total += counts[bin];
   return total;
@@ -33,7 +45,7 @@ const sum = (counts: Int32Array, from: number, to: number): number => {
 
 /** The best run of bins that starts by `latestStart` and lasts until `earliestEnd`. */
 const bestRun = (
-  gains: Int32Array,
+  gains: Float32Array,
   latestStart: number,
   earliestEnd: number,
 ): [number, number] => {
@@ -61,10 +73,10 @@ const countFlaws = (tallies: Tally[], from: number, to: number): number => {
       if (bins[i] >= from && bins[i] < to) byError[errors[i]]++;
     }
   }
-  const half = sum(byError, 0, 256) / 2;
-  let median = 0;
-  for (let seen = byError[0]; seen < half; seen += byError[median]) median++;
-  return sum(byError, Math.min(4 + 4 * median, 256), 256);
+  const most = sum(byError, 0, 256) * ORDINARY_SHARE;
+  let noise = 0;
+  for (let seen = byError[0]; seen < most; seen += byError[noise]) noise++;
+  return sum(byError, Math.min(5 + 3 * noise, 256), 256);
 };
 
 const countBits = (bits: number): number =>
@@ -80,6 +92,7 @@ export const weighShift = (changes: Changes, shift: number): Evidence => {
   const ofLower = checkLandmarks(lower, upper.strip, down, true, count);
   const ofUpper = checkLandmarks(upper, lower.strip, -down, false, count);
   const hits = ofLower.hits.map((n, bin) => n + ofUpper.hits[bin]);
+  const support = ofLower.support.map((n, bin) => n + ofUpper.support[bin]);
   const misses = ofLower.misses.map((n, bin) => n + ofUpper.misses[bin]);
 
   // The shared rows begin under the lower strip's top bar and end under the upper one's bottom bar.
@@ -93,7 +106,7 @@ export const weighShift = (changes: Changes, shift: number): Evidence => {
       ),
     );
   const [from, to] = bestRun(
-    hits.map((n, bin) => n - MISS_WEIGHT * misses[bin]),
+    support.map((n, bin) => n - MISS_WEIGHT * misses[bin]),
     head(DEEPEST_BAR),
     tail(DEEPEST_BAR),
   );
@@ -105,9 +118,12 @@ export const weighShift = (changes: Changes, shift: number): Evidence => {
   return {
     shift,
     hits: sum(hits, from, to),
+    support: sum(support, from, to),
     misses: sum(misses, from, to) + STRAY_WEIGHT * strays,
     flaws: countFlaws([ofLower, ofUpper], from, to),
     columns: countBits(ofLower.columns | ofUpper.columns),
+    astray: ofLower.astray,
+    byBin: { support, misses },
     bins: filled.length,
     from: (filled.at(0) ?? 0) << BIN_BITS,
     to: ((filled.at(-1) ?? -1) + 1) << BIN_BITS,

@@ -37,7 +37,9 @@ const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
   const extreme = atEnd ? track.lowest : track.highest;
   const pulled = sheets.find(({ top }) => top === extreme);
   // A recording that opens or closes there shows the page at rest.
-  if (!pulled || extreme === 0 || extreme === current.top) return extreme;
+  const closes =
+    extreme === current.top && (!track.interrupted || pulled?.held !== 0);
+  if (!pulled || extreme === 0 || closes) return extreme;
   const pullOf = ({ top }: Sheet): number => Math.abs(top - extreme);
   const others = sheets
     .filter((sheet) => pullOf(sheet) > LONGEST_PULL * length)
