@@ -1,0 +1,5 @@
+import { Shell } from '@/components/Shell';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default Shell;

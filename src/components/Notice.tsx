@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
+import type { IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+
+const LOOKS = {
+  info: {
+    fill: 'accentWash',
+    tone: 'accent',
+    icon: 'information-circle-outline',
+  },
+  done: {
+    fill: 'accentWash',
+    tone: 'accent',
+    icon: 'checkmark-circle-outline',
+  },
+  warning: { fill: 'warningWash', tone: 'warning', icon: 'warning-outline' },
+  error: { fill: 'dangerWash', tone: 'danger', icon: 'alert-circle-outline' },
+} as const;
+
+export type NoticeKind = keyof typeof LOOKS;
+
+/** An inline message, beside the action that caused it. `children` are its buttons. */
+export const Notice = ({
+  kind = 'info',
+  icon,
+  title,
+  message,
+  children,
+  onDismiss,
+}: {
+  kind?: NoticeKind;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  children?: ReactNode;
+  onDismiss?: () => void;
+}): ReactElement => {
+  const palette = usePalette();
+  const look = LOOKS[kind];
+  return (
+    <Box
+      row
+      role="alert"
+      style={[styles.notice, { backgroundColor: palette[look.fill] }]}
+    >
+      <Icon name={icon ?? look.icon} size={20} tone={look.tone} />
+      <Box row wrap fill style={styles.body}>
+        <Box style={styles.text}>
+          {title !== undefined && (
+            <Label kind="strong" tone={look.tone}>
+              {title}
+            </Label>
+          )}
+          {message !== undefined && <Label kind="caption">{message}</Label>}
+        </Box>
+        {children}
+      </Box>
+      {onDismiss && (
+        <IconButton
+          label="Dismiss"
+          icon="close-outline"
+          tone="muted"
+          onPress={onDismiss}
+        />
+      )}
+    </Box>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TOUCH_SIZE,
+    paddingLeft: SPACE.sm + SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
+  body: { justifyContent: 'flex-end' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, padding: SPACE.sm },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { FONT, RADIUS, TOUCH_SIZE, TYPE_SIZE } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+
+/** Shows a number, and reports a typed one when the field is left. */
+export const NumberField = ({
+  label,
+  value,
+  decimal = false,
+  disabled = false,
+  onChange,
+}: {
+  label: string;
+  value: number;
+  decimal?: boolean;
+  disabled?: boolean;
+  onChange: (value: number) => void;
+}): ReactElement => {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const [typed, setTyped] = useState<string | null>(null);
+
+  const finish = (): void => {
+    // Many keypads have a decimal comma.
+    const number = Number.parseFloat(typed?.replace(',', '.') ?? '');
+    if (Number.isFinite(number)) onChange(number);
+    setTyped(null);
+  };
+
+  return (
+    <TextInput
+      aria-label={label}
+      value={typed ?? String(value)}
+      editable={!disabled}
+      inputMode={decimal ? 'decimal' : 'numeric'}
+      enterKeyHint="done"
+      selectTextOnFocus
+      onChangeText={setTyped}
+      onBlur={finish}
+      style={[
+        styles.field,
+        {
+          width: 60 * fontScale,
+          color: palette.text,
+          backgroundColor: palette.raised,
+        },
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: TOUCH_SIZE,
+    padding: 0,
+    borderRadius: RADIUS.sm,
+    fontFamily: FONT.strong,
+    fontSize: TYPE_SIZE.body,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,13 @@
+import type { FrameSource } from '@/stitch/types';
+
+/** A file that the user chose. Its name is for messages only: formats are told by their bytes. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
+
+export interface Video extends FrameSource {
+  /** The frame at `seconds` as an encoded image, upright and at full size. */
+  saveFrame: (seconds: number) => Promise<Uint8Array>;
+  close: () => Promise<void>;
+}

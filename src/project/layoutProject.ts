@@ -1,0 +1,73 @@
+import { LIMITS } from '@/constants';
+import type { Axis, Rect, Size } from '@/helpers/geometry';
+import { breadthOf, grow, lengthOf, onAxis } from '@/helpers/geometry';
+import { keptRect, unrotateRect } from '@/project/itemGeometry';
+import type { Item, Project } from '@/project/schema';
+
+export interface Placed {
+  item: Item;
+  /** On the canvas, in whole pixels. A later item covers an earlier one. */
+  rect: Rect;
+  /** What `rect` shows, in pixels of the rotated item. */
+  kept: Rect;
+  /** The same in pixels of the source, before rotation. */
+  source: Rect;
+  /** Canvas pixels for each of the item's own; never above 1. */
+  scale: number;
+  /** The overlap in force with the item before, and the most that it may be. */
+  overlap: number;
+  maxOverlap: number;
+}
+
+export interface Layout extends Size {
+  axis: Axis;
+  /** The outside of the border, whose corners are rounded. */
+  body: Rect;
+  /** The inside of the border. */
+  content: Rect;
+  placed: Placed[];
+}
+
+export const overlapCap = (length: number, otherLength: number): number =>
+  Math.floor(LIMITS.overlapShare * Math.min(length, otherLength));
+
+/** The one place where a project becomes rectangles. */
+export const layoutProject = (project: Project): Layout => {
+  const { layout: axis, spacing, borderWidth: margin } = project;
+  const keptRects = project.items.map(keptRect);
+  const breadth = Math.min(...keptRects.map((kept) => breadthOf(kept, axis)));
+
+  let end = margin - spacing;
+  let previousLength = 0;
+  const placed = project.items.map((item, index): Placed => {
+    const kept = keptRects[index];
+    const scale = breadth / breadthOf(kept, axis);
+    const length = Math.max(1, Math.round(lengthOf(kept, axis) * scale));
+    const maxOverlap = overlapCap(length, previousLength);
+    const overlap =
+      spacing > 0 ? 0 : Math.min(item.overlapWithPrev, maxOverlap);
+    const start = end + spacing - overlap;
+    end = start + length;
+    previousLength = length;
+    return {
+      item,
+      rect: onAxis(
+        { x: margin, y: start, width: breadth, height: length },
+        axis,
+      ),
+      kept,
+      source: unrotateRect(kept, item),
+      scale,
+      overlap,
+      maxOverlap,
+    };
+  });
+
+  const content = onAxis(
+    { x: margin, y: margin, width: breadth, height: end - margin },
+    axis,
+  );
+  const body = grow(content, project.borderWidth);
+  const { width, height } = grow(content, margin);
+  return { axis, width, height, body, content, placed };
+};
