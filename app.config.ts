@@ -1,11 +1,98 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { version } from './package.json';
 
-export default (): ExpoConfig => ({
-  name: 'Long Image Stitcher',
-  slug: 'long-image-stitcher',
-  scheme: 'longimage',
-  userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router'],
-  experiments: { typedRoutes: true, reactCompiler: true },
-});
+const TEAL = '#1c4b4f';
+
+const PHOTOS_REASON =
+  'Album Cleanup looks through your photos for duplicates and large files. Nothing leaves this device.';
+
+/** Libraries and the Android template ask for these; nothing here uses them. */
+const BLOCKED = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_MEDIA_LOCATION',
+  'READ_MEDIA_AUDIO',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+].map((name) => `android.permission.${name}`);
+
+/** Android's AsyncStorage stops at 6 MB, which would read as a full disk. */
+const withRoomForProjects = (config: ExpoConfig): ExpoConfig =>
+  withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '200',
+    );
+    return gradle;
+  });
+
+export default (): ExpoConfig => {
+  // A development build installs beside the released app, with its own projects.
+  const development = process.env.APP_VARIANT === 'development';
+  const id = `app.longimagestitcher${development ? '.dev' : ''}`;
+
+  return withRoomForProjects({
+    name: `Long Image Stitcher${development ? ' Dev' : ''}`,
+    slug: 'long-image-stitcher',
+    scheme: development ? 'longimage-dev' : 'longimage',
+    version,
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: {
+      bundleIdentifier: id,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: id,
+      // A backup would carry unredacted images off the device.
+      allowBackup: false,
+      blockedPermissions: BLOCKED,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: TEAL,
+      },
+    },
+    web: {
+      bundler: 'metro',
+      output: 'single',
+      favicon: './assets/favicon.png',
+    },
+    plugins: [
+      'expo-router',
+      ['expo-dev-client', { addGeneratedScheme: development }],
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash.png',
+          imageWidth: 160,
+          backgroundColor: '#ffffff',
+          dark: { backgroundColor: '#111111' },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: PHOTOS_REASON,
+          cameraPermission:
+            'Text Extract takes a photo to read the text in it, on this device.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-media-library',
+        {
+          photosPermission: PHOTOS_REASON,
+          savePhotosPermission: 'Saves the images that you export to Photos.',
+          granularPermissions: ['photo', 'video'],
+          preventAutomaticLimitedAccessAlert: true,
+        },
+      ],
+    ],
+    experiments: { typedRoutes: true, reactCompiler: true },
+  });
+};
