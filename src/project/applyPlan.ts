@@ -1,6 +1,7 @@
 import type { Axis } from '@/helpers/geometry';
 import { newId } from '@/helpers/newId';
 import { createProject, withItems } from '@/project/createProject';
+import { exactOverlap } from '@/project/exactOverlap';
 import { SEAM_SIDES } from '@/project/itemGeometry';
 import { layoutProject } from '@/project/layoutProject';
 import type { Asset, Edit, Item, Project } from '@/project/schema';
@@ -43,15 +44,6 @@ const withCuts = (
       seam: cuts[index].seam,
     })),
   };
-};
-
-export const exactOverlap = (
-  overlap: number,
-): Pick<Item, 'overlapWithPrev' | 'overlapResidue'> => {
-  const overlapWithPrev = Math.max(0, Math.round(overlap));
-  const residue = overlap - overlapWithPrev;
-  const matters = Math.abs(residue) > 1e-6 && Math.abs(residue) <= 0.5;
-  return { overlapWithPrev, overlapResidue: matters ? residue : undefined };
 };
 
 /** A new project in which `assets[i]` is cut by `plan.cuts[i]`. */

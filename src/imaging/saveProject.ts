@@ -1,0 +1,61 @@
+import pLimit from 'p-limit';
+import { removeStored, writeStored } from '@/device/files';
+import { projectStore } from '@/device/projectStore';
+import { newId } from '@/helpers/newId';
+import { drawThumbnail } from '@/imaging/drawThumbnail';
+import type { DamagedProject } from '@/project/ProjectStore';
+import type { Project } from '@/project/schema';
+
+// Each of these reads a record and writes it back, so they must not interleave.
+const inTurn = pLimit(1);
+
+/** Waits for saves that are under way, so that a project reopened at once is not stale. */
+export const loadProject = (
+  id: string,
+): Promise<Project | DamagedProject | null> =>
+  inTurn(() => projectStore.get(id));
+
+/** Runs `work` on the stored record, unless the project has been deleted meanwhile. */
+const withStored = (
+  id: string,
+  work: (stored: Project) => Promise<unknown>,
+): Promise<void> =>
+  inTurn(async () => {
+    const stored = await projectStore.get(id);
+    if (stored && !('damaged' in stored)) await work(stored);
+  });
+
+const saveWithThumbnail = async (
+  project: Project,
+  thumbnail: Uint8Array,
+): Promise<Project> => {
+  const saved = { ...project, thumbnailPath: `${newId()}.thumbnail.png` };
+  await writeStored(saved.thumbnailPath, thumbnail);
+  await projectStore.save(saved).catch(async (error: unknown) => {
+    await removeStored(saved.thumbnailPath);
+    throw error;
+  });
+  if (project.thumbnailPath) await removeStored(project.thumbnailPath);
+  return saved;
+};
+
+/** Saves a new project, with its thumbnail. */
+export const saveProject = async (project: Project): Promise<Project> =>
+  saveWithThumbnail(project, await drawThumbnail(project));
+
+/** Saves edits at once. The thumbnail is slower to make, and follows by `refreshThumbnail`. */
+export const saveEdits = (project: Project): Promise<void> =>
+  withStored(project.id, ({ thumbnailPath }) =>
+    projectStore.save({
+      ...project,
+      thumbnailPath,
+      updatedAt: new Date().toISOString(),
+    }),
+  );
+
+export const refreshThumbnail = async (project: Project): Promise<void> => {
+  const thumbnail = await drawThumbnail(project);
+  await withStored(project.id, (stored) =>
+    saveWithThumbnail(stored, thumbnail),
+  );
+};
