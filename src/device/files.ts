@@ -1,0 +1,83 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { MissingImage } from '@/helpers/MissingImage';
+import { newId } from '@/helpers/newId';
+import { NotEnoughSpace, rethrowWriteError } from '@/helpers/NotEnoughSpace';
+
+/** Left free, because Android overstates the room and records must still be saved. */
+const MARGIN_BYTES = 50_000_000;
+const TEMP = 'temp';
+/** Ours and the libraries'. The cache also holds fonts that are in use. */
+const CACHE_FOLDERS = [
+  TEMP,
+  'ImagePicker',
+  'ImageManipulator',
+  'VideoThumbnails',
+];
+
+// Never kept, since iOS moves the app's container on an update.
+const pool = (): Directory => new Directory(Paths.document, 'images');
+
+const discard = (entry: File | Directory): void => {
+  if (entry.exists) entry.delete();
+};
+
+const write = (folder: Directory, name: string, bytes: Uint8Array): File => {
+  if (Paths.availableDiskSpace < bytes.length + MARGIN_BYTES)
+    throw new NotEnoughSpace();
+  const file = new File(folder, name);
+  try {
+    folder.create({ intermediates: true, idempotent: true });
+    file.write(bytes);
+  } catch (error) {
+    discard(file);
+    rethrowWriteError(error);
+  }
+  return file;
+};
+
+export const readStored = async (path: string): Promise<Uint8Array> => {
+  const file = new File(pool(), path);
+  if (!file.exists) throw new MissingImage();
+  return file.bytes();
+};
+
+/** Writes are not atomic, so `path` must be new: no record may name it yet. */
+export const writeStored = async (
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> => {
+  write(pool(), path, bytes);
+};
+
+export const storedUri = async (path: string): Promise<string> =>
+  new File(pool(), path).uri;
+
+export const removeStored = async (path: string): Promise<void> =>
+  discard(new File(pool(), path));
+
+export const listStored = async (): Promise<string[]> => {
+  const folder = pool();
+  return folder.exists ? folder.list().map(({ name }) => name) : [];
+};
+
+export const readUri = async (uri: string): Promise<Uint8Array> =>
+  new File(uri).bytes();
+
+/** Each file gets a folder of its own, so that it can keep its name. */
+export const writeTemp = async (
+  fileName: string,
+  bytes: Uint8Array,
+): Promise<string> =>
+  write(new Directory(Paths.cache, TEMP, newId()), fileName, bytes).uri;
+
+/** Removes a file in the cache, such as a picker's copy. Any other file is left alone. */
+export const removeTemp = async (uri: string): Promise<void> => {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  const folder = file.parentDirectory;
+  discard(folder.parentDirectory.name === TEMP ? folder : file);
+};
+
+export const clearCache = async (): Promise<void> => {
+  for (const name of CACHE_FOLDERS) discard(new Directory(Paths.cache, name));
+};

@@ -1,0 +1,34 @@
+import type { PickedFile } from '@/device/types';
+
+// expo-image-picker's web picker drops the whole selection if one file is not an image.
+const pick = (accept: string, limit: number): Promise<PickedFile[]> =>
+  new Promise((resolve) => {
+    const input = document.createElement('input');
+    const finish = (): void => {
+      input.remove();
+      resolve(
+        Array.from(input.files ?? [], (file) => ({
+          uri: URL.createObjectURL(file),
+          name: file.name,
+        })),
+      );
+    };
+    Object.assign(input, {
+      type: 'file',
+      accept,
+      multiple: limit > 1,
+      hidden: true,
+      onchange: finish,
+      oncancel: finish,
+    });
+    document.body.append(input);
+    input.click();
+  });
+
+export const pickImages = (limit: number): Promise<PickedFile[]> =>
+  pick('image/*', limit);
+
+export const pickVideos = (limit: number): Promise<PickedFile[]> =>
+  pick('video/*', limit);
+
+export const isLibraryDenied = async (): Promise<boolean> => false;

@@ -1,0 +1,4 @@
+import { createProjectStore } from '@/project/createProjectStore';
+import { memoryStorage } from '@/project/memoryStorage';
+
+export const projectStore = createProjectStore(memoryStorage());

@@ -1,0 +1,20 @@
+import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
+import { readStored } from '@/device/files';
+import { openImage } from '@/imaging/openImage';
+import { sufficientCopy } from '@/imaging/workingCopies';
+import type { Asset } from '@/project/schema';
+
+export interface Source {
+  image: SkImage;
+  /** Brings the image to sRGB on a CPU surface. Don't apply it again to what was drawn there. */
+  colorFilter: SkColorFilter | null;
+}
+
+/** The smallest stored copy with at least `scale` of the source's pixels a side. The caller disposes. */
+export const decodeSource = async (
+  asset: Asset,
+  scale: number,
+): Promise<Source> => {
+  const bytes = await readStored(sufficientCopy(asset, scale).assetPath);
+  return { image: openImage(bytes), colorFilter: null };
+};

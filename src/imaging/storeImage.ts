@@ -1,0 +1,101 @@
+import { LIMITS } from '@/constants';
+import { writeStored } from '@/device/files';
+import { recodeImage } from '@/device/recodeImage';
+import type { Recoding } from '@/device/Recoding';
+import { formatSize } from '@/helpers/formatSize';
+import { newId } from '@/helpers/newId';
+import { NotEnoughSpace, rethrowWriteError } from '@/helpers/NotEnoughSpace';
+import type { Header } from '@/imaging/headers/Header';
+import { DAMAGED, readHeader } from '@/imaging/headers/readHeader';
+import { openImage } from '@/imaging/openImage';
+import { removeAssets } from '@/imaging/removeAssets';
+import {
+  BIG_PIXELS,
+  copyFormatOf,
+  workingCopies,
+} from '@/imaging/workingCopies';
+import type { Asset } from '@/project/schema';
+
+const CONVERTED_QUALITY = 0.97;
+const COPY_QUALITY = 0.92;
+
+const check = (bytes: Uint8Array): { header: Header; cleaned: Uint8Array } => {
+  const header = readHeader(bytes);
+  if (header.width * header.height > LIMITS.inputPixels)
+    throw new Error(
+      `${formatSize(header)} is over the limit of ${LIMITS.inputPixels / 1e6} megapixels.`,
+    );
+  const cleaned = header.cleaned();
+  if (!cleaned) throw new Error(DAMAGED);
+  return { header, cleaned };
+};
+
+const recode = (
+  bytes: Uint8Array,
+  recoding: Recoding,
+  failure: string,
+): Promise<Uint8Array[]> =>
+  recodeImage(bytes, recoding)
+    .catch(rethrowWriteError)
+    .catch((error: unknown) => {
+      throw error instanceof NotEnoughSpace ? error : new Error(failure);
+    });
+
+/** Camera photos become JPEG; whatever may be a screenshot or be transparent becomes PNG. */
+const convert = async (
+  bytes: Uint8Array,
+  { format, width, height }: Header,
+): Promise<Uint8Array> => {
+  const photo =
+    width * height > BIG_PIXELS && format !== 'png' && format !== 'webp';
+  const [converted] = await recode(
+    bytes,
+    {
+      format: photo ? 'jpeg' : 'png',
+      quality: CONVERTED_QUALITY,
+      sizes: [null],
+    },
+    `This ${format.toUpperCase()} file is unsupported here. Convert it to JPEG or PNG first.`,
+  );
+  return converted;
+};
+
+const storeCopies = async (asset: Asset, bytes: Uint8Array): Promise<void> => {
+  const copies = workingCopies(asset);
+  if (copies.length === 0) return;
+  const results = await recode(
+    bytes,
+    {
+      format: copyFormatOf(asset),
+      quality: COPY_QUALITY,
+      sizes: copies.map(({ width, height }) => ({ width, height })),
+    },
+    'The image is damaged, or too big for this device.',
+  );
+  for (const [index, result] of results.entries())
+    await writeStored(copies[index].assetPath, check(result).cleaned);
+};
+
+/** Adds an encoded image to the app's storage, without encoding it again if Skia can read it. */
+export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
+  const given = check(bytes);
+  const { header, cleaned } = given.header.drawable
+    ? given
+    : check(await convert(bytes, given.header));
+  // Skia's own idea of the upright size, since Skia will draw it.
+  const image = openImage(cleaned);
+  const asset = {
+    assetPath: `${newId()}.${header.format}`,
+    width: image.width(),
+    height: image.height(),
+  };
+  image.dispose();
+  try {
+    await writeStored(asset.assetPath, cleaned);
+    await storeCopies(asset, cleaned);
+  } catch (error) {
+    await removeAssets([asset]);
+    throw error;
+  }
+  return asset;
+};

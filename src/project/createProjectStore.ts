@@ -1,0 +1,100 @@
+import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
+import type { DamagedProject, ProjectStore } from '@/project/ProjectStore';
+import type { Project } from '@/project/schema';
+import {
+  DEFAULT_SETTINGS,
+  projectSchema,
+  settingsSchema,
+} from '@/project/schema';
+
+/** The part of AsyncStorage that the store needs. */
+export interface TextStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface WatchedStore extends ProjectStore {
+  /** Calls `listener` after each save or removal, until the returned function is called. */
+  watch: (listener: () => void) => () => void;
+}
+
+type Entry = Project | DamagedProject;
+
+const PROJECT_PREFIX = 'project:';
+const SETTINGS_KEY = 'settings';
+
+// Damaged records have no date, and come last.
+const timeOf = (entry: Entry): number =>
+  'damaged' in entry ? 0 : Date.parse(entry.updatedAt);
+
+export const createProjectStore = (storage: TextStorage): WatchedStore => {
+  const listeners = new Set<() => void>();
+  let lastChange: Promise<unknown> = Promise.resolve();
+
+  /** Changes run one at a time, in the order asked, and reads wait for them. */
+  const change = async (write: () => Promise<void>): Promise<void> => {
+    const done = lastChange.then(write).catch(rethrowWriteError);
+    lastChange = done.catch(() => undefined);
+    await done;
+    listeners.forEach((listener) => listener());
+  };
+
+  const read = async (id: string): Promise<Entry | null> => {
+    try {
+      // Android throws on reading an oversized record.
+      const text = await storage.getItem(PROJECT_PREFIX + id);
+      if (text === null) return null;
+      const project = projectSchema.parse(JSON.parse(text));
+      return project.id === id ? project : { id, damaged: true };
+    } catch {
+      return { id, damaged: true };
+    }
+  };
+
+  return {
+    list: async () => {
+      await lastChange;
+      const entries = await Promise.all(
+        (await storage.getAllKeys())
+          .filter((key) => key.startsWith(PROJECT_PREFIX))
+          .map((key) => read(key.slice(PROJECT_PREFIX.length))),
+      );
+      return entries
+        .filter((entry) => entry !== null)
+        .sort((a, b) => timeOf(b) - timeOf(a));
+    },
+    get: (id) => lastChange.then(() => read(id)),
+    save: (project) =>
+      change(async () => {
+        const checked = projectSchema.safeParse(project);
+        if (!checked.success) {
+          const [{ path, message }] = checked.error.issues;
+          throw new Error(`Can't save (${path.join('.')}): ${message}`);
+        }
+        const stored = await read(project.id);
+        if (stored && 'damaged' in stored)
+          throw new Error("Can't save over a damaged project.");
+        const text = JSON.stringify(checked.data);
+        await storage.setItem(PROJECT_PREFIX + project.id, text);
+      }),
+    remove: (id) => change(() => storage.removeItem(PROJECT_PREFIX + id)),
+    getSettings: () =>
+      lastChange
+        .then(() => storage.getItem(SETTINGS_KEY))
+        .then((text) => settingsSchema.parse(JSON.parse(text ?? 'null')))
+        .catch(() => DEFAULT_SETTINGS),
+    setSettings: (settings) =>
+      change(() =>
+        storage.setItem(
+          SETTINGS_KEY,
+          JSON.stringify(settingsSchema.parse(settings)),
+        ),
+      ),
+    watch: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};
