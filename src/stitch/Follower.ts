@@ -1,7 +1,8 @@
 import type { Axis } from '@/helpers/geometry';
-import { compareStrips, QUICK } from './compareStrips';
+import { compareStrips, QUICK, type Comparison } from './compareStrips';
+import type { Changes } from './findChanges';
 import type { Frame } from './Frame';
-import { judgeStep, type Context, type Span, type Step } from './judgeStep';
+import { judgeStep, type Span, type Step } from './judgeStep';
 import type { Pace } from './pacer';
 import { otherAxis } from './strip';
 import { Track } from './Track';
@@ -15,6 +16,10 @@ const PAGES_RECALLED = 2;
 
 const isWorthKeeping = (track: Track): boolean =>
   track.scrolled || track.sheets.some(({ held }) => held >= SHORTEST_STAY);
+
+/** A carousel or a video in a page that stands still is no sideways scroll. */
+const isConfined = ({ held, from, to }: Changes): boolean =>
+  (held.above || held.below) && to - from < 0.5;
 
 /** Takes frames in order of time and places each on a track. */
 export class Follower {
@@ -47,11 +52,15 @@ export class Follower {
     const { wholeRows } = this.track;
     const context = { gap, canSplit, speed, wholeRows, viewport, animated };
     let axis = frame.has(this.track.axis) ? this.track.axis : 'vertical';
-    let step = await this.judge(frame, axis, context);
+    const comparison = await this.compare(frame, axis);
+    let step = judgeStep(comparison, context);
     const across = otherAxis(axis);
-    const unplaced = step.kind !== 'moved' && step.kind !== 'still';
+    const unplaced =
+      step.kind !== 'moved' &&
+      step.kind !== 'still' &&
+      !isConfined(comparison.changes);
     if (unplaced && this.track.travel < 1 && frame.has(across)) {
-      const turned = await this.judge(frame, across, {
+      const turned = judgeStep(await this.compare(frame, across), {
         gap,
         canSplit,
         speed: 0,
@@ -65,13 +74,9 @@ export class Follower {
     return true;
   }
 
-  private async judge(
-    frame: Frame,
-    axis: Axis,
-    context: Context,
-  ): Promise<Step> {
+  private async compare(frame: Frame, axis: Axis): Promise<Comparison> {
     const [a, b] = [await this.last.strip(axis), await frame.strip(axis)];
-    return judgeStep(await compareStrips(a, b, QUICK, this.pace), context);
+    return compareStrips(a, b, QUICK, this.pace);
   }
 
   private async apply(step: Step, frame: Frame, gap: number): Promise<void> {
@@ -85,6 +90,7 @@ export class Follower {
       this.track.stay(strip, frame.seconds, repeated ? 0 : gap);
     } else if (step.kind === 'moved') {
       this.track.move(strip, frame.seconds, step.evidence);
+      this.track.backdrop ||= step.backdrop;
       this.viewport = step.span;
       this.animated = undefined;
     } else if (step.kind === 'changed') {

@@ -28,6 +28,8 @@ export class Track {
   lowest = 0;
   /** Whether it ended because the screen turned into something else. */
   interrupted = false;
+  /** Whether the page moves over a wallpaper. */
+  backdrop = false;
   private position = 0;
   private moves = 0;
   private fractions = 0;

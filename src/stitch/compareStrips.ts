@@ -5,6 +5,7 @@ import { proposeShifts, type Proposal } from './proposeShifts';
 import { refineShift } from './refineShift';
 import type { Strip } from './strip';
 import { weighShift, type Evidence } from './weighShift';
+import { withoutLayers } from './withoutLayers';
 
 export interface Comparison extends Verdict {
   changes: Changes;
@@ -15,12 +16,26 @@ export interface Effort {
   proposals: number;
   /** Proposals with less than this share of the leader's votes are not checked. */
   voteShare: number;
+  /** Whether the screens are close enough in time for a playing video to pass for a scroll. */
+  layers: boolean;
+  /** Among look-alike rows, how many times as doubtful as the winner every other shift must be. */
+  lookAlikeMargin: number;
 }
 
 /** For screenshots, where a thin true overlap can have few votes and there is no second chance. */
-export const THOROUGH: Effort = { proposals: 12, voteShare: 0 };
+export const THOROUGH: Effort = {
+  proposals: 12,
+  voteShare: 0,
+  layers: false,
+  lookAlikeMargin: 12,
+};
 /** For video, where a frame in between settles any doubt. */
-export const QUICK: Effort = { proposals: 5, voteShare: 0.15 };
+export const QUICK: Effort = {
+  proposals: 5,
+  voteShare: 0.15,
+  layers: true,
+  lookAlikeMargin: 4,
+};
 
 /** A shift that fits this well and still proves nothing is one of many among look-alike rows. */
 const LOOK_ALIKE_DOUBT = 0.2;
@@ -61,11 +76,16 @@ export const compareStrips = async (
       weighed.push(weighShift(changes, refineShift(a, changes.b, shift)));
     }
     await pace();
-    return judgeShifts(weighed, changes);
+    const ofPage = effort.layers
+      ? withoutLayers(weighed, changes.screen)
+      : weighed;
+    return judgeShifts(ofPage, changes, effort.lookAlikeMargin);
   };
   let verdict = await weigh(
     proposeShifts(changes.a, changes.b, effort.proposals),
   );
+  // After a move of a row or two, many landmarks seem not to have moved, and cast no vote.
+  if (!verdict.sure) verdict = await weigh([{ shift: 0, votes: 1 }]);
   const close = verdict.possible.filter(
     (one) => doubtOf(one) < LOOK_ALIKE_DOUBT,
   );

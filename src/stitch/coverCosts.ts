@@ -1,7 +1,7 @@
 import { findConflicts, type Conflicts } from './findConflicts';
-import { COLUMNS, GRAIN } from './grid';
+import { COLUMNS, GRAIN, isOuter } from './grid';
 import type { Pace } from './pacer';
-import { BAND, rowOf, type Sheet } from './sheet';
+import { BAND, distanceFrom, rowOf, type Sheet } from './sheet';
 import type { Bars } from './types';
 
 /** For each band of one sheet. A cell that is surely covered costs 1. */
@@ -42,19 +42,19 @@ const suspicionOf = (
   const { bands, firstBand, ground } = sheets[index];
   const cell = (band - firstBand) * COLUMNS + column;
   const grey = bands[cell];
-  if (column === 0 || column === COLUMNS - 1) {
+  if (isOuter(column)) {
     // An indicator stands out from the cell beside it.
     const beside = bands[column === 0 ? cell + 1 : cell - 1];
     const apart = Math.min(Math.abs(grey - beside), Math.abs(grey - ground));
     return Math.min(1, apart / (3 * GRAIN));
   }
   if (Math.abs(grey - ground) <= GRAIN) return 0;
-  // A button is at the same place on screen in the next sheet too.
-  const before = sheets[index - 1]?.bands[cell];
-  const after = sheets[index + 1]?.bands[cell];
-  return Math.abs(grey - before) <= GRAIN || Math.abs(grey - after) <= GRAIN
-    ? 1
-    : 0;
+  // A button is at the same place on screen in the sheets on either side.
+  const neighbours = [sheets[index - 1], sheets[index + 1]].filter(Boolean);
+  const same = neighbours.filter(
+    (other) => distanceFrom(other, cell, grey) <= GRAIN,
+  );
+  return (same.length / neighbours.length) ** 2;
 };
 
 interface Ledger extends Costs {
@@ -80,10 +80,13 @@ const shareBlame = (
     let lean = 0;
     for (let rest = masks[i]; rest && cells < MOST_CELLS; rest &= rest - 1) {
       const column = 31 - Math.clz32(rest & -rest);
+      // An indicator is one cell wide, and spoils a band as much as a button does.
+      const weight = isOuter(column) ? MOST_CELLS : 1;
       lean +=
-        suspicionOf(sheets, upper, band, column) -
-        suspicionOf(sheets, lower, band, column);
-      cells++;
+        weight *
+        (suspicionOf(sheets, upper, band, column) -
+          suspicionOf(sheets, lower, band, column));
+      cells += weight;
     }
     // Failing other signs, the sheet that has the band nearer to a bar is the covered one.
     const nearer = insetOf(b, band, bars) - insetOf(a, band, bars);

@@ -1,4 +1,5 @@
 import { COLUMN_BITS, COLUMNS, STATUS_BAR, USUAL_BAR } from './grid';
+import { hasBackdrop } from './hasBackdrop';
 import type { Strip } from './strip';
 
 /** A strip, and those of its landmarks that the other strip lacks at the same place on screen. */
@@ -20,6 +21,8 @@ export interface Changes {
   to: number;
   /** Whether detail stood still, away from the bars, above or below those rows or among them. */
   held: { above: boolean; among: boolean; below: boolean };
+  /** Whether detail stood still all through the rows that changed, as a wallpaper does. */
+  backdrop: boolean;
 }
 
 /** The screen is judged in this many slices, each about two lines of text. */
@@ -94,12 +97,14 @@ export const findChanges = (a: Strip, b: Strip): Changes => {
       Math.min(slice, SLICES - 1 - slice) > USUAL_BAR * SLICES + 1 &&
       busy.every((other) => Math.abs(other - slice) > 1),
   );
+
   const first = busy.at(0) ?? 0;
   const last = busy.at(-1) ?? -1;
   return {
     ...sides,
     screen: Math.min(a.length, b.length),
     count: busy.reduce((sum, slice) => sum + changed[slice], 0),
+    backdrop: hasBackdrop(a, b, first / SLICES, (last + 1) / SLICES),
     from: first / SLICES,
     to: (last + 1) / SLICES,
     held: {

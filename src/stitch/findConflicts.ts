@@ -1,5 +1,5 @@
 import { clamp } from '@/helpers/clamp';
-import { COLUMNS, GRAIN } from './grid';
+import { COLUMNS, GRAIN, isOuter } from './grid';
 import type { Pace } from './pacer';
 import { BAND, bottomOf, type Sheet } from './sheet';
 import type { Bars } from './types';
@@ -39,8 +39,9 @@ const masksOf = (a: Sheet, b: Sheet, from: number, to: number): Int32Array => {
       // Half a row's difference in position shows at every sharp edge.
       const edge =
         abs(ours[cell] - ours[cell - row]) + abs(ours[cell] - ours[cell + row]);
-      const outer = column === 0 || column === row - 1;
-      if (abs(off) > (outer ? faint : grain) + edge / 5) mask |= 1 << column;
+
+      if (abs(off) > (isOuter(column) ? faint : grain) + edge / 5)
+        mask |= 1 << column;
     }
     masks[i] = mask;
   }

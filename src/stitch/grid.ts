@@ -2,6 +2,10 @@
 export const COLUMN_BITS = 5;
 export const COLUMNS = 1 << COLUMN_BITS;
 
+/** Scroll indicators run down the outer columns. */
+export const isOuter = (column: number): boolean =>
+  column === 0 || column === COLUMNS - 1;
+
 /** Rows at each end of a strip that hold no landmark, so that its neighbours can always be read. */
 export const RIM = 6;
 

@@ -1,7 +1,6 @@
 import type { Changes } from './findChanges';
 import { isFractional } from './refineShift';
 import type { Evidence } from './weighShift';
-import { withoutLayers } from './withoutLayers';
 
 export interface Verdict {
   /** The one shift that the two screens prove by themselves. */
@@ -26,22 +25,47 @@ export const doubtOf = ({ hits, support, misses, flaws }: Evidence): number =>
 /** With fewer hits than this in a sliver of the screen, a bubble's corner or one word may be all. */
 const SLIVER = { hits: 150, overlap: 0.35 };
 
-/** A little evidence must be all but perfect; much may hold a button, a glass bar or a wallpaper. */
+/** A thin overlap of a chat can be one repeated bubble, which only its time gives away. */
+const onPlain = ({ hits, bins }: Evidence): number =>
+  0.015 + hits / 20_000 + (bins / 100) ** 2;
+/** Edges against a wallpaper look different wherever they are. */
+const onBackdrop = ({ hits, bins }: Evidence): number =>
+  0.1 + hits / 2500 + bins / 250;
+const MOST_DOUBT = 0.35;
+
+/** A little evidence must be all but perfect; much may hold a button or a glass bar. */
 const doubtAllowed = (
-  { hits, bins, shift }: Evidence,
-  screen: number,
+  evidence: Evidence,
+  { screen, backdrop }: Changes,
 ): number => {
+  const { hits, shift } = evidence;
   // A fraction of a row lets more things pass for each other.
   const fewest = SLIVER.hits * (isFractional(shift) ? 2 : 1);
-  const sliver =
-    hits < fewest && screen - Math.abs(shift) < SLIVER.overlap * screen;
-  return sliver ? 0 : Math.min(0.35, 0.04 + hits / 2500 + bins / 250);
+  if (hits < fewest && screen - Math.abs(shift) < SLIVER.overlap * screen)
+    return 0;
+  return Math.min(MOST_DOUBT, (backdrop ? onBackdrop : onPlain)(evidence));
 };
 
 /** How many times as doubtful as the winner its rivals must be. */
 const MARGIN = 3;
 /** Or by how much more, where even the winner has much against it. */
 const CLEAR_LEAD = 0.25;
+/** A rival this good means look-alike rows, where one wrong digit is all that a wrong shift shows. */
+const LOOK_ALIKE_DOUBT = 0.1;
+
+const rivals = (
+  other: Evidence,
+  best: Evidence,
+  lookAlikeMargin: number,
+): boolean => {
+  if (Math.abs(other.shift - best.shift) <= 2) return false;
+  const [theirs, ours] = [doubtOf(other), doubtOf(best)];
+
+  return (
+    theirs < Math.min(MARGIN * ours, ours + CLEAR_LEAD) ||
+    theirs < Math.min(LOOK_ALIKE_DOUBT, lookAlikeMargin * ours)
+  );
+};
 
 const isPossible = ({
   hits,
@@ -60,19 +84,19 @@ const isInset = ({ held, from, to }: Changes): boolean =>
   (held.above && held.below) ||
   ((held.above || held.below) && to - from < SMALLEST_PAGE);
 
-export const judgeShifts = (weighed: Evidence[], changes: Changes): Verdict => {
+export const judgeShifts = (
+  weighed: Evidence[],
+  changes: Changes,
+  lookAlikeMargin: number,
+): Verdict => {
   if (isInset(changes)) return { possible: [] };
-  const possible = withoutLayers(weighed, changes.screen)
+  const possible = weighed
     .filter(isPossible)
     .sort((x, y) => doubtOf(x) - doubtOf(y));
   const best = possible.at(0);
-  if (!best || doubtOf(best) > doubtAllowed(best, changes.screen))
-    return { possible };
-  const rivalled = possible.some(
-    (other) =>
-      Math.abs(other.shift - best.shift) > 2 &&
-      doubtOf(other) <
-        Math.min(MARGIN * doubtOf(best), doubtOf(best) + CLEAR_LEAD),
-  );
-  return rivalled ? { possible } : { sure: best, possible };
+  const proven =
+    best &&
+    doubtOf(best) <= doubtAllowed(best, changes) &&
+    !possible.some((other) => rivals(other, best, lookAlikeMargin));
+  return proven ? { sure: best, possible } : { possible };
 };

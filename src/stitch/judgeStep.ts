@@ -1,4 +1,5 @@
 import type { Comparison } from './compareStrips';
+import type { Changes } from './findChanges';
 import { doubtOf } from './judgeShifts';
 import { isFractional } from './refineShift';
 import type { Evidence } from './weighShift';
@@ -11,7 +12,7 @@ export interface Span {
 
 /** What happened between two frames. `closer` asks for a frame in between. */
 export type Step =
-  | { kind: 'moved'; evidence: Evidence; span: Span }
+  | { kind: 'moved'; evidence: Evidence; span: Span; backdrop: boolean }
   | { kind: 'changed'; span: Span }
   | { kind: 'still' }
   | { kind: 'closer' }
@@ -47,6 +48,12 @@ const SLACK = 0.07;
 const MOST_DOUBT = 0.45;
 /** A move of fewer rows than this is mostly blur in a scaled video, and too small to lose a line. */
 const CREEP = 4;
+/** How far, in screens, an unproven shift may be from what the speed foretold. */
+const SURPRISE = 0.15;
+/** A header that collapses and pins itself takes less of the viewport than this, in screens. */
+const DEEPEST_PIN = 0.2;
+/** In screens a second. */
+const FASTEST_PAN = 0.2;
 const FLAWLESS = 0.015;
 
 const lengthOf = ({ from, to }: Span): number => to - from;
@@ -68,7 +75,8 @@ const likeliest = (
   );
   const off = ({ shift }: Evidence): number => Math.abs(shift - speed * gap);
   if (rivals.length === 0) {
-    return off(best) < 0.15 * changes.screen ? best : undefined;
+    const surprise = canSplit ? SURPRISE : 2 * SURPRISE;
+    return off(best) < surprise * changes.screen ? best : undefined;
   }
   // Rows that are truly alike leave only the speed to go by.
   if (canSplit || gap > INSTANT || doubtOf(best) > FLAWLESS) return undefined;
@@ -76,14 +84,25 @@ const likeliest = (
   return 3 * off(nearest) < off(next) ? nearest : undefined;
 };
 
+/** A video moves by fractions where the page never has, or drifts below rows that used to scroll. */
+const isVideo = (
+  { shift }: Evidence,
+  { held, from, screen }: Changes,
+  { wholeRows, viewport, gap }: Context,
+): boolean =>
+  (wholeRows === true && isFractional(shift)) ||
+  (viewport !== undefined &&
+    held.above &&
+    from > viewport.from + DEEPEST_PIN &&
+    Math.abs(shift) < FASTEST_PAN * screen * gap);
+
 export const judgeStep = (comparison: Comparison, context: Context): Step => {
-  const { count, held, from, to, screen } = comparison.changes;
+  const { count, held, from, to, screen, backdrop } = comparison.changes;
   const { canSplit, gap, viewport, animated } = context;
   if (count === 0) return { kind: 'still' };
   const span = { from, to };
-  // What moves by a fraction on such a page is a video that plays in it.
-  const fits = ({ shift }: Evidence): boolean =>
-    !context.wholeRows || !isFractional(shift);
+  const fits = (evidence: Evidence): boolean =>
+    !isVideo(evidence, comparison.changes, context);
   const { sure, possible } = comparison;
   const fitting = { ...comparison, possible: possible.filter(fits) };
   const evidence =
@@ -96,7 +115,7 @@ export const judgeStep = (comparison: Comparison, context: Context): Step => {
     const far = Math.abs(evidence.shift) > LONGEST_JUMP * screen;
     return far && canSplit
       ? { kind: 'closer' }
-      : { kind: 'moved', evidence, span };
+      : { kind: 'moved', evidence, span, backdrop };
   }
   const replaced =
     viewport &&

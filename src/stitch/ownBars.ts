@@ -1,5 +1,5 @@
 import { COLUMNS, GRAIN, STATUS_BAR } from './grid';
-import { BAND, rowOf, type Sheet } from './sheet';
+import { BAND, distanceFrom, rowOf, type Sheet } from './sheet';
 
 /** More than a clock or a changed icon. */
 const FEWEST_CELLS = COLUMNS / 4;
@@ -16,10 +16,7 @@ const differs = (a: Sheet, b: Sheet, depth: number, end: boolean): boolean => {
   const [inA, inB] = [cellAt(a), cellAt(b)];
   let cells = 0;
   for (let column = 0; column < COLUMNS; column++) {
-    // The two grids of bands are up to a band apart.
-    const near = [-COLUMNS, 0, COLUMNS].map((by) => b.bands[inB + by + column]);
-    const grey = a.bands[inA + column];
-    const off = Math.max(Math.min(...near) - grey, grey - Math.max(...near));
+    const off = distanceFrom(b, inB + column, a.bands[inA + column]);
     const edge = Math.abs(
       a.bands[inA + column - COLUMNS] - a.bands[inA + column + COLUMNS],
     );

@@ -139,7 +139,7 @@ it.each<[Fault[]]>([
   const { cuts, times, bars } = await plan(draw);
   const image = joined(times.map(draw), cuts);
   // What floats over the first or the last screen may have no other frame to come from.
-  const margin = 100 * page.width;
+  const margin = (height - top - bottom) * page.width;
   const shown = image.grey.subarray(top * page.width);
   const covered = page.grey.findIndex(
     (grey, i) =>

@@ -12,8 +12,11 @@ const SEARCH = [0, -1, 1, -2, 2];
 /** A shift this far from a whole row is no measuring error. */
 const CLEAR_FRACTION = 0.15;
 
+export const fractionOf = (shift: number): number =>
+  Math.abs(shift - Math.round(shift));
+
 export const isFractional = (shift: number): boolean =>
-  Math.abs(shift - Math.round(shift)) > CLEAR_FRACTION;
+  fractionOf(shift) > CLEAR_FRACTION;
 
 /** An even sample of `b`'s moving landmarks that fall well inside `a`. */
 const sampleOverlap = (a: Strip, b: Side, shift: number): number[] => {

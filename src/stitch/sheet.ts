@@ -27,6 +27,23 @@ export const bottomOf = (sheet: Sheet): number => sheet.top + sheet.length;
 export const rowOf = (sheet: Sheet, band: number): number =>
   band * BAND - sheet.top;
 
+/**
+ * How far `grey` is from what a sheet shows around a cell. This compares places on screen, where
+ * two sheets' bands may be up to a band apart.
+ */
+export const distanceFrom = (
+  { bands }: Sheet,
+  cell: number,
+  grey: number,
+): number => {
+  const above = bands[cell - COLUMNS];
+  const below = bands[cell + COLUMNS];
+  return Math.max(
+    Math.min(above, bands[cell], below) - grey,
+    grey - Math.max(above, bands[cell], below),
+  );
+};
+
 const EVEN_BYTES = 0x00ff00ff;
 
 export const toSheet = (

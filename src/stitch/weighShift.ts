@@ -22,6 +22,7 @@ export interface Evidence {
   to: number;
   /** The lower strip's misses. Among look-alike rows, they are what tells one row from another. */
   astray: number[];
+  /** Both weights for each bin of rows between the bars. */
   byBin: Pick<Tally, 'support' | 'misses'>;
 }
 
@@ -113,17 +114,24 @@ export const weighShift = (changes: Changes, shift: number): Evidence => {
   const strays =
     sum(ofLower.misses, head(USUAL_BAR), from) +
     sum(ofUpper.misses, to, tail(USUAL_BAR));
+  // A bin that a bar's edge runs through has misses under any shift.
+  const [coreFrom, coreTo] = to - from > 3 ? [from + 1, to - 1] : [from, to];
+  const window = (counts: Float32Array): Float32Array =>
+    counts
+      .slice()
+      .fill(0, 0, Math.min(from, head(USUAL_BAR)))
+      .fill(0, Math.max(to, tail(USUAL_BAR)));
   const filled: number[] = [];
   for (let bin = from; bin < to; bin++) if (hits[bin] > 0) filled.push(bin);
   return {
     shift,
     hits: sum(hits, from, to),
     support: sum(support, from, to),
-    misses: sum(misses, from, to) + STRAY_WEIGHT * strays,
-    flaws: countFlaws([ofLower, ofUpper], from, to),
+    misses: sum(misses, coreFrom, coreTo) + STRAY_WEIGHT * strays,
+    flaws: countFlaws([ofLower, ofUpper], coreFrom, coreTo),
     columns: countBits(ofLower.columns | ofUpper.columns),
     astray: ofLower.astray,
-    byBin: { support, misses },
+    byBin: { support: window(support), misses: window(misses) },
     bins: filled.length,
     from: (filled.at(0) ?? 0) << BIN_BITS,
     to: ((filled.at(-1) ?? -1) + 1) << BIN_BITS,

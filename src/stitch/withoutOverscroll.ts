@@ -1,5 +1,5 @@
-import { COLUMNS, GRAIN } from './grid';
-import { BAND, bottomOf, type Sheet } from './sheet';
+import { COLUMNS, GRAIN, isOuter } from './grid';
+import { BAND, bottomOf, distanceFrom, type Sheet } from './sheet';
 import type { Track } from './Track';
 import type { Bars } from './types';
 
@@ -7,6 +7,10 @@ import type { Bars } from './types';
 const LONGEST_PULL = 0.45;
 /** Android stretches the page instead, which passes for a scroll of up to this share. */
 const LONGEST_STRETCH = 0.015;
+
+/** Among this many other frames, all but this share of a wallpaper shows between the bubbles. */
+const WALLPAPER_WITNESSES = 24;
+const UNSEEN_SHARE = 0.01;
 
 /** Whether a stretch of page shows nothing but background, or a wallpaper that others have there too. */
 const isEmpty = (
@@ -18,15 +22,17 @@ const isEmpty = (
   const { bands, firstBand } = sheet;
   const end = (Math.floor(to / BAND) - 1 - firstBand) * COLUMNS;
   const first = (Math.ceil(from / BAND) + 1 - firstBand) * COLUMNS;
+  const allowed = others.length > 0 ? UNSEEN_SHARE * (end - first) : 0;
+  let odd = 0;
   for (let cell = first; cell < end; cell++) {
     const column = cell % COLUMNS;
-    if (column === 0 || column === COLUMNS - 1) continue;
+    if (isOuter(column)) continue;
     const grey = bands[cell];
     if (Math.abs(grey - bands[first + column]) <= GRAIN) continue;
-    const fixed = others.filter(
-      (other) => Math.abs(other.bands[cell] - grey) <= GRAIN,
+    const seen = others.some(
+      (other) => distanceFrom(other, cell, grey) <= 2 * GRAIN,
     );
-    if (2 * fixed.length < others.length) return false;
+    if (!seen && ++odd > allowed) return false;
   }
   return true;
 };
@@ -41,15 +47,15 @@ const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
     extreme === current.top && (!track.interrupted || pulled?.held !== 0);
   if (!pulled || extreme === 0 || closes) return extreme;
   const pullOf = ({ top }: Sheet): number => Math.abs(top - extreme);
-  const others = sheets
-    .filter((sheet) => pullOf(sheet) > LONGEST_PULL * length)
-    .slice(0, 6);
+  const others = sheets.filter(
+    (sheet) => track.backdrop && pullOf(sheet) > LONGEST_PULL * length,
+  );
   const sprangTo = (rest: Sheet): boolean => {
     if (pullOf(rest) < LONGEST_STRETCH * length) return true;
     const [from, to] = atEnd
       ? [bottomOf(rest) - bars.end, bottomOf(pulled) - bars.end]
       : [pulled.top + bars.start, rest.top + bars.start];
-    return others.length > 0 && isEmpty(pulled, from, to, others);
+    return isEmpty(pulled, from, to, others.slice(0, WALLPAPER_WITNESSES));
   };
   const rests = sheets
     .filter(
