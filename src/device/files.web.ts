@@ -4,7 +4,7 @@ import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
 
 const pool = createStore('long-image-stitcher', 'images');
 const shownUris = new Map<string, string>();
-const tempUris = new Set<string>();
+const tempNames = new Map<string, string>();
 
 const uriOf = (name: string, bytes: Uint8Array): string =>
   URL.createObjectURL(new File([bytes.slice()], name));
@@ -41,15 +41,18 @@ export const writeTemp = async (
   bytes: Uint8Array,
 ): Promise<string> => {
   const uri = uriOf(fileName, bytes);
-  tempUris.add(uri);
+  tempNames.set(uri, fileName);
   return uri;
 };
 
+/** A blob's address says nothing of its name. */
+export const tempName = (uri: string): string => tempNames.get(uri) ?? 'image';
+
 export const removeTemp = async (uri: string): Promise<void> => {
-  tempUris.delete(uri);
+  tempNames.delete(uri);
   URL.revokeObjectURL(uri);
 };
 
 export const clearCache = async (): Promise<void> => {
-  await Promise.all([...tempUris].map(removeTemp));
+  await Promise.all([...tempNames.keys()].map(removeTemp));
 };

@@ -10,10 +10,12 @@ export class NotEnoughSpace extends Error {
 const FULL_DISK =
   /quota|ENOSPC|no space left|out of space|enough space|disk is full|SQLITE_FULL/i;
 
+export const isFullDisk = (error: unknown): boolean =>
+  FULL_DISK.test(
+    `${error instanceof Error ? error.name : ''} ${messageOf(error)}`,
+  );
+
 /** Throws a failed write's error again, in the app's words if the cause is a full disk. */
 export const rethrowWriteError = (error: unknown): never => {
-  const name = error instanceof Error ? error.name : '';
-  throw FULL_DISK.test(`${name} ${messageOf(error)}`)
-    ? new NotEnoughSpace()
-    : error;
+  throw isFullDisk(error) ? new NotEnoughSpace() : error;
 };
