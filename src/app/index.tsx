@@ -1,10 +1,3 @@
-import { Page } from '@/components/Page';
-import { Slider } from '@/components/Slider';
+import { HomeScreen } from '@/components/home/HomeScreen';
 
-export default function Home() {
-  return (
-    <Page>
-      <Slider label="Spacing" value={10} max={100} onChange={() => {}} />
-    </Page>
-  );
-}
+export default HomeScreen;

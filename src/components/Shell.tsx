@@ -15,6 +15,7 @@ import { Button } from '@/components/Button';
 import { FullMessage } from '@/components/FullMessage';
 import { FONT, TYPE_SIZE } from '@/constants';
 import { messageOf } from '@/helpers/messageOf';
+import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
 
 const Crashed = ({
@@ -37,6 +38,7 @@ const Crashed = ({
 /** What surrounds every screen: fonts, gestures, the error boundary and the navigation stack. */
 export const Shell = (): ReactElement | null => {
   const palette = usePalette();
+  const launched = useLaunch();
   const [fontsReady, fontError] = useFonts({
     [FONT.heading]: Signika_600SemiBold,
     [FONT.body]: Roboto_400Regular,
@@ -47,7 +49,7 @@ export const Shell = (): ReactElement | null => {
     void setBackgroundColorAsync(palette.ground);
   }, [palette.ground]);
 
-  if (!fontsReady && !fontError) return null;
+  if (!launched || (!fontsReady && !fontError)) return null;
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
 import type { DamagedProject, ProjectStore } from '@/project/ProjectStore';
 import type { Project } from '@/project/schema';
@@ -31,13 +32,11 @@ const timeOf = (entry: Entry): number =>
 
 export const createProjectStore = (storage: TextStorage): WatchedStore => {
   const listeners = new Set<() => void>();
-  let lastChange: Promise<unknown> = Promise.resolve();
+  // Calls run in the order asked, so a read sees every earlier write.
+  const inTurn = pLimit(1);
 
-  /** Changes run one at a time, in the order asked, and reads wait for them. */
   const change = async (write: () => Promise<void>): Promise<void> => {
-    const done = lastChange.then(write).catch(rethrowWriteError);
-    lastChange = done.catch(() => undefined);
-    await done;
+    await inTurn(write).catch(rethrowWriteError);
     listeners.forEach((listener) => listener());
   };
 
@@ -54,18 +53,18 @@ export const createProjectStore = (storage: TextStorage): WatchedStore => {
   };
 
   return {
-    list: async () => {
-      await lastChange;
-      const entries = await Promise.all(
-        (await storage.getAllKeys())
-          .filter((key) => key.startsWith(PROJECT_PREFIX))
-          .map((key) => read(key.slice(PROJECT_PREFIX.length))),
-      );
-      return entries
-        .filter((entry) => entry !== null)
-        .sort((a, b) => timeOf(b) - timeOf(a));
-    },
-    get: (id) => lastChange.then(() => read(id)),
+    list: () =>
+      inTurn(async () => {
+        const entries = await Promise.all(
+          (await storage.getAllKeys())
+            .filter((key) => key.startsWith(PROJECT_PREFIX))
+            .map((key) => read(key.slice(PROJECT_PREFIX.length))),
+        );
+        return entries
+          .filter((entry) => entry !== null)
+          .sort((a, b) => timeOf(b) - timeOf(a));
+      }),
+    get: (id) => inTurn(() => read(id)),
     save: (project) =>
       change(async () => {
         const checked = projectSchema.safeParse(project);
@@ -81,8 +80,7 @@ export const createProjectStore = (storage: TextStorage): WatchedStore => {
       }),
     remove: (id) => change(() => storage.removeItem(PROJECT_PREFIX + id)),
     getSettings: () =>
-      lastChange
-        .then(() => storage.getItem(SETTINGS_KEY))
+      inTurn(() => storage.getItem(SETTINGS_KEY))
         .then((text) => settingsSchema.parse(JSON.parse(text ?? 'null')))
         .catch(() => DEFAULT_SETTINGS),
     setSettings: (settings) =>

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from '@/components/Box';
+import type { IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { Tappable } from '@/components/Tappable';
+import { RADIUS, SPACE } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+
+/** A button in a wrapping row. Two fit across a phone, or one with large text. */
+export const Tile = ({
+  label,
+  hint,
+  icon,
+  ...props
+}: {
+  label: string;
+  hint: string;
+  icon: IconName;
+  disabled?: boolean;
+  onPress: () => void;
+}): ReactElement => {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Tappable
+      aria-label={label}
+      style={[
+        styles.tile,
+        { flexBasis: 136 * fontScale, backgroundColor: palette.accentWash },
+      ]}
+      {...props}
+    >
+      <Icon name={icon} size={24} />
+      <Box>
+        <Label kind="strong">{label}</Label>
+        <Label kind="caption" tone="muted">
+          {hint}
+        </Label>
+      </Box>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.md,
+  },
+});
