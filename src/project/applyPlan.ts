@@ -2,6 +2,7 @@ import type { Axis } from '@/helpers/geometry';
 import { newId } from '@/helpers/newId';
 import { createProject, withItems } from '@/project/createProject';
 import { exactOverlap } from '@/project/exactOverlap';
+import { fitOverlaps } from '@/project/fitOverlaps';
 import { SEAM_SIDES } from '@/project/itemGeometry';
 import { layoutProject } from '@/project/layoutProject';
 import type { Asset, Edit, Item, Project } from '@/project/schema';
@@ -13,6 +14,12 @@ export const uncut = (item: Item, axis: Axis): Item => {
   return { ...item, trim: { ...item.trim, [start]: 0, [end]: 0 } };
 };
 
+/**
+ * A matched seam keeps this many of the earlier image's cut rows under the later one, unseen, so
+ * that the overlap can be nudged down as well as up.
+ */
+export const SPARE_ROWS = 64;
+
 /** Sets `cuts[i]` on `items[i]`, through ordinary trims and overlaps. */
 const withCuts = (
   project: Project,
@@ -20,6 +27,9 @@ const withCuts = (
   { axis, cuts, bars }: { axis: Axis; cuts: Cut[]; bars: Bars },
 ): Project => {
   const { start, end } = SEAM_SIDES[axis];
+  const spare = cuts.map(({ trimEnd }, index) =>
+    cuts.at(index + 1)?.seam === 'matched' ? Math.min(trimEnd, SPARE_ROWS) : 0,
+  );
   const trimmed = withItems(
     {
       ...project,
@@ -29,21 +39,25 @@ const withCuts = (
     },
     items.map((item, index) => ({
       ...item,
+      ...exactOverlap(0),
+      seam: cuts[index].seam,
       trim: {
         ...item.trim,
         [start]: cuts[index].trimStart,
-        [end]: cuts[index].trimEnd,
+        [end]: cuts[index].trimEnd - spare[index],
       },
     })),
   );
-  return {
-    ...trimmed,
-    items: layoutProject(trimmed).placed.map(({ item, scale }, index) => ({
-      ...item,
-      ...exactOverlap(cuts[index].overlap * scale),
-      seam: cuts[index].seam,
-    })),
-  };
+  const { placed } = layoutProject(trimmed);
+  return fitOverlaps(
+    trimmed,
+    placed.map(({ scale }, index) =>
+      index === 0
+        ? null
+        : cuts[index].overlap * scale +
+          spare[index - 1] * placed[index - 1].scale,
+    ),
+  );
 };
 
 /** A new project in which `assets[i]` is cut by `plan.cuts[i]`. */
@@ -69,3 +83,18 @@ export const applyStillsPlan =
     });
     return withCuts(project, items, plan);
   };
+
+/** Equal for two projects if a match found for `items` in one holds in the other. */
+export const matchingKey = ({
+  layout,
+  items,
+}: Pick<Project, 'layout' | 'items'>): string =>
+  JSON.stringify([
+    layout,
+    items.map((item) => [
+      item.id,
+      item.rotation,
+      item.crop,
+      uncut(item, layout).trim,
+    ]),
+  ]);

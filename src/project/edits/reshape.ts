@@ -45,6 +45,18 @@ const withCrop = (item: Item, rect: Rect): Item => {
 export const trimItem = (id: string, sides: Partial<Trim>): Edit =>
   changeItem(id, (item) => withTrim(item, sides));
 
+/** Trims an item down to `rect`, in pixels of the rotated item. */
+export const keepRect = (id: string, rect: Rect): Edit =>
+  changeItem(id, (item) => {
+    const crop = cropRect(item);
+    return withTrim(item, {
+      top: rect.y - crop.y,
+      left: rect.x - crop.x,
+      bottom: crop.y + crop.height - rect.y - rect.height,
+      right: crop.x + crop.width - rect.x - rect.width,
+    });
+  });
+
 export const trimAll = (trim: Trim): Edit =>
   changeItems((items) => items.map((item) => withTrim(item, trim)));
 

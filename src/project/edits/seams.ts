@@ -1,5 +1,6 @@
 import { clamp } from '@/helpers/clamp';
 import { lengthOf } from '@/helpers/geometry';
+import { SPARE_ROWS } from '@/project/applyPlan';
 import { exactOverlap } from '@/project/exactOverlap';
 import { fitOverlaps } from '@/project/fitOverlaps';
 import { SEAM_SIDES } from '@/project/itemGeometry';
@@ -86,7 +87,7 @@ export const matchSeam =
       withItemAt({ ...project, spacing: 0 }, index - 1, {
         trim: {
           ...earlier.item.trim,
-          [end]: clamp(earlierEnd, 0, earlierRest),
+          [end]: clamp(earlierEnd - SPARE_ROWS, 0, earlierRest),
         },
       }),
       index,

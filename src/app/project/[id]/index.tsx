@@ -1,0 +1,3 @@
+import { EditorScreen } from '@/components/Editor/EditorScreen';
+
+export default EditorScreen;

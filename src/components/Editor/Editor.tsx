@@ -1,0 +1,108 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { selectionAtom } from '@/atoms/editor';
+import { Dock } from '@/components/Dock';
+import { EditorNotices } from '@/components/Editor/EditorNotices';
+import { EditorTabs } from '@/components/Editor/EditorTabs';
+import type { ItemTool } from '@/components/Editor/ItemPanel';
+import { ItemPanel } from '@/components/Editor/ItemPanel';
+import { ItemStage } from '@/components/Editor/ItemStage';
+import { ItemStrip } from '@/components/Editor/ItemStrip';
+import { ProjectStage } from '@/components/Editor/ProjectStage';
+import { SeamPanel } from '@/components/Editor/SeamPanel';
+import { SizeBadge } from '@/components/Editor/SizeBadge';
+import { KeyboardRoom } from '@/components/KeyboardRoom';
+import { Measured } from '@/components/Measured';
+import { useAddToProject } from '@/hooks/useAddToProject';
+import { useLineUp } from '@/hooks/useLineUp';
+import { usePalette } from '@/hooks/usePalette';
+import { usePreviewTiles } from '@/hooks/usePreviewTiles';
+import { useSeamControl } from '@/hooks/useSeamControl';
+import { layoutProject } from '@/project/layoutProject';
+import type { Project } from '@/project/schema';
+
+export const Editor = ({ project }: { project: Project }): ReactElement => {
+  const palette = usePalette();
+  const layout = layoutProject(project);
+  const selection = useAtomValue(selectionAtom);
+  // Undo can take away what was selected; nothing is selected then.
+  const index = project.items.findIndex(({ id }) => id === selection?.id);
+  const item =
+    selection?.kind === 'item' && index >= 0 ? project.items[index] : null;
+  const seam = selection?.kind === 'seam' && index > 0 ? index : null;
+
+  const [tool, setTool] = useState<ItemTool>('trim');
+  const tiles = usePreviewTiles();
+  const lineUp = useLineUp(project);
+  const adding = useAddToProject(project.items.length);
+  const seamControl = useSeamControl(project, seam);
+
+  return (
+    <KeyboardRoom>
+      <EditorNotices
+        project={project}
+        seam={seam}
+        lineUp={lineUp}
+        adding={adding}
+        previewError={tiles.error}
+      />
+      <Measured style={[styles.stage, { backgroundColor: palette.stage }]}>
+        {(window) => (
+          <>
+            {item ? (
+              <ItemStage
+                key={`${item.id} ${item.rotation}`}
+                item={item}
+                tool={tool}
+                window={window}
+                tiles={tiles}
+              />
+            ) : (
+              <ProjectStage
+                key={project.layout}
+                project={project}
+                layout={layout}
+                seam={seam}
+                control={seamControl}
+                window={window}
+                tiles={tiles}
+              />
+            )}
+            {!item && <SizeBadge size={layout} />}
+          </>
+        )}
+      </Measured>
+      <Dock>
+        <ItemStrip
+          items={project.items}
+          selectedId={item?.id}
+          onAdd={adding.add}
+        />
+        {item && (
+          <ItemPanel
+            item={item}
+            count={project.items.length}
+            tool={tool}
+            onTool={setTool}
+          />
+        )}
+        {seam !== null && (
+          <SeamPanel
+            project={project}
+            placed={layout.placed[seam]}
+            control={seamControl}
+          />
+        )}
+        <EditorTabs
+          project={project}
+          hidden={item !== null || seam !== null}
+          onLineUp={lineUp.lineUp}
+        />
+      </Dock>
+    </KeyboardRoom>
+  );
+};
+
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,51 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Editor } from '@/components/Editor/Editor';
+import { EditorActions } from '@/components/Editor/EditorActions';
+import { FullMessage } from '@/components/FullMessage';
+import { useOpenProject } from '@/hooks/useOpenProject';
+
+export const EditorScreen = (): ReactElement => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { project, problem } = useOpenProject(id);
+  return (
+    <>
+      <Options id={id} name={project?.name} />
+      {project && <Editor key={id} project={project} />}
+      {problem !== null && (
+        <FullMessage
+          icon="alert-circle-outline"
+          title="Can’t open this project"
+          message={problem}
+        >
+          <Button
+            kind="primary"
+            label="Back to projects"
+            onPress={() => router.dismissTo('/')}
+          />
+        </FullMessage>
+      )}
+    </>
+  );
+};
+
+/** Apart from the screen, so that the header is not set again at each step of a drag. */
+const Options = ({
+  id,
+  name,
+}: {
+  id: string;
+  name: string | undefined;
+}): ReactElement => (
+  <Stack.Screen
+    options={{
+      title: name ?? '',
+      // The name would only be cut short beside three buttons.
+      headerTitle: '',
+      // iOS 26 would take any rightward drag on the image for "back".
+      fullScreenGestureEnabled: false,
+      headerRight: () => name !== undefined && <EditorActions id={id} />,
+    }}
+  />
+);

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import type { ItemTool } from '@/components/Editor/ItemPanel';
+import { FrameHandles } from '@/components/FrameHandles';
+import { Stage } from '@/components/Stage';
+import { SPACE } from '@/constants';
+import { fitZoom } from '@/helpers/camera';
+import type { Rect, Size } from '@/helpers/geometry';
+import { boundsOf } from '@/helpers/geometry';
+import { useEdits } from '@/hooks/useEdits';
+import type { PreviewTiles } from '@/hooks/usePreviewTiles';
+import { useViewport } from '@/hooks/useViewport';
+import { dimOutside } from '@/imaging/dimOutside';
+import { cropItem, keepRect } from '@/project/edits/reshape';
+import { cropRect, keptRect } from '@/project/itemGeometry';
+import { layoutProject } from '@/project/layoutProject';
+import type { Item } from '@/project/schema';
+import { wholeItemProject } from '@/project/wholeItemProject';
+
+/** One image, whole, with what is cropped or trimmed away dimmed. */
+export const ItemStage = ({
+  item,
+  tool,
+  window,
+  tiles,
+}: {
+  item: Item;
+  tool: ItemTool;
+  window: Size;
+  tiles: PreviewTiles;
+}): ReactElement => {
+  const { apply, preview } = useEdits();
+  const project = wholeItemProject(item);
+  const layout = layoutProject(project);
+  const scene = {
+    picture: { width: layout.width, height: layout.height },
+    window,
+    margin: SPACE.lg,
+  };
+  const fitted = { x: 0, y: 0, zoom: fitZoom(scene) };
+  const viewport = useViewport(scene, fitted);
+  const refit = useEffectEvent(() => viewport.moveTo(fitted));
+  useEffect(() => refit(), [window]);
+
+  const whole = boundsOf(layout);
+  const cropping = tool === 'crop';
+  const editFor = cropping ? cropItem : keepRect;
+  const change = (rect: Rect, released: boolean): void =>
+    (released ? apply : preview)(editFor(item.id, rect));
+
+  return (
+    <Stage
+      project={project}
+      layout={layout}
+      viewport={viewport}
+      tiles={tiles}
+      drawOver={(canvas) => dimOutside(canvas, whole, keptRect(item))}
+    >
+      <FrameHandles
+        rect={cropping ? cropRect(item) : keptRect(item)}
+        bounds={cropping ? whole : cropRect(item)}
+        corners={cropping}
+        viewport={viewport}
+        onChange={change}
+      />
+    </Stage>
+  );
+};

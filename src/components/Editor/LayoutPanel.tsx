@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { Panel } from '@/components/Editor/Panel';
+import { Label } from '@/components/Label';
+import type { Choice } from '@/components/Pills';
+import { Pills } from '@/components/Pills';
+import { Segments } from '@/components/Segments';
+import { Slider } from '@/components/Slider';
+import { Swatches } from '@/components/Swatches';
+import { Toggle } from '@/components/Toggle';
+import { LIMITS } from '@/constants';
+import type { Axis } from '@/helpers/geometry';
+import { useEdits } from '@/hooks/useEdits';
+import { setDirection, setLook } from '@/project/edits/arrange';
+import { dropBars } from '@/project/edits/reshape';
+import type { Project } from '@/project/schema';
+
+type Group = 'direction' | 'seams' | 'spacing' | 'border';
+
+const GROUPS: Choice<Group>[] = [
+  { label: 'Direction', value: 'direction' },
+  { label: 'Seams', value: 'seams' },
+  { label: 'Spacing', value: 'spacing' },
+  { label: 'Border', value: 'border' },
+];
+
+const DIRECTIONS: Choice<Axis>[] = [
+  { label: 'Vertical', value: 'vertical', icon: 'arrow-down-outline' },
+  { label: 'Horizontal', value: 'horizontal', icon: 'arrow-forward-outline' },
+];
+
+export const LayoutPanel = ({
+  project,
+  onLineUp,
+}: {
+  project: Project;
+  onLineUp: () => void;
+}): ReactElement => {
+  const { apply, sliding } = useEdits();
+  const { bars, items } = project;
+  const [group, setGroup] = useState<Group>(bars ? 'seams' : 'direction');
+  const repeats =
+    project.spacing > 0 &&
+    items.some(({ overlapWithPrev }) => overlapWithPrev > 0);
+
+  return (
+    <Panel>
+      <Segments
+        label="Layout options"
+        choices={GROUPS}
+        value={group}
+        onChange={setGroup}
+      />
+      {group === 'direction' && (
+        <Pills
+          label="Direction"
+          choices={DIRECTIONS}
+          value={project.layout}
+          onChange={(axis) => apply(setDirection(axis))}
+        />
+      )}
+      {group === 'seams' && (
+        <>
+          {bars && (
+            <Toggle
+              label="Drop the fixed bars"
+              value={bars.dropped}
+              onChange={(dropped) => apply(dropBars(dropped))}
+            />
+          )}
+          {items.some(({ seam }, index) => index > 0 && seam !== 'matched') ||
+          !bars ? (
+            <Button
+              label="Line up all seams"
+              icon="sparkles-outline"
+              disabled={items.length < 2}
+              onPress={onLineUp}
+            />
+          ) : null}
+        </>
+      )}
+      {group === 'spacing' && (
+        <>
+          <Slider
+            label="Spacing"
+            value={project.spacing}
+            max={LIMITS.spacing}
+            {...sliding((spacing) => setLook({ spacing }))}
+          />
+          <Swatches
+            label="Background"
+            value={project.background}
+            onChange={(background) => apply(setLook({ background }))}
+          />
+          {repeats && (
+            <Label kind="caption" tone="warning">
+              With spacing, overlapped content will show twice.
+            </Label>
+          )}
+        </>
+      )}
+      {group === 'border' && (
+        <>
+          <Slider
+            label="Width"
+            value={project.borderWidth}
+            max={LIMITS.borderWidth}
+            {...sliding((borderWidth) => setLook({ borderWidth }))}
+          />
+          <Slider
+            label="Corners"
+            value={project.cornerRadius}
+            max={LIMITS.cornerRadius}
+            {...sliding((cornerRadius) => setLook({ cornerRadius }))}
+          />
+          <Swatches
+            label="Colour"
+            value={project.borderColor}
+            onChange={(borderColor) => apply(setLook({ borderColor }))}
+          />
+        </>
+      )}
+    </Panel>
+  );
+};

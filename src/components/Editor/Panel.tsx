@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { SPACE } from '@/constants';
+
+/** The image keeps most of the screen; with large text or on a small phone, the controls scroll. */
+const MOST_OF_WINDOW = 0.38;
+
+export const Panel = ({ children }: { children: ReactNode }): ReactElement => {
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={{ maxHeight: height * MOST_OF_WINDOW }}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Camera, Scene } from '@/helpers/camera';
+import { holdCamera, visibleRect } from '@/helpers/camera';
+import type { Rect } from '@/helpers/geometry';
+
+export interface Viewport {
+  scene: Scene;
+  /** Where gestures and commands ask the camera to be. */
+  wanted: Record<keyof Camera, SharedValue<number>>;
+  /** Where it is: `wanted`, kept within the scene. */
+  camera: DerivedValue<Camera>;
+  /** For JavaScript's use, updated in strides: a generous bound on what is in sight. */
+  sight: { rect: Rect; zoom: number };
+  moveTo: (camera: Camera) => void;
+}
+
+/** JavaScript hears of a move once it amounts to this share of the window, or of the zoom. */
+const STRIDE = 0.2;
+
+/** Scrolling and zooming, run on the UI thread. */
+export const useViewport = (scene: Scene, start: Camera): Viewport => {
+  const x = useSharedValue(start.x);
+  const y = useSharedValue(start.y);
+  const zoom = useSharedValue(start.zoom);
+  const camera = useDerivedValue(() =>
+    holdCamera({ x: x.get(), y: y.get(), zoom: zoom.get() }, scene),
+  );
+
+  const [told, setTold] = useState(start);
+  const lastTold = useSharedValue(start);
+  useAnimatedReaction(
+    () => camera.get(),
+    (now) => {
+      const last = lastTold.get();
+      const ratio = now.zoom / last.zoom;
+      if (
+        Math.abs(ratio - 1) > STRIDE / 2 ||
+        Math.abs(now.x - last.x * ratio) > STRIDE * scene.window.width ||
+        Math.abs(now.y - last.y * ratio) > STRIDE * scene.window.height
+      ) {
+        lastTold.set(now);
+        scheduleOnRN(setTold, now);
+      }
+    },
+  );
+
+  const moveTo = (to: Camera): void => {
+    'worklet';
+    x.set(to.x);
+    y.set(to.y);
+    zoom.set(to.zoom);
+  };
+
+  return {
+    scene,
+    wanted: { x, y, zoom },
+    camera,
+    sight: {
+      rect: visibleRect(told, scene.window, 1.6 * STRIDE),
+      zoom: told.zoom,
+    },
+    moveTo,
+  };
+};
