@@ -2,6 +2,7 @@ import type { Axis } from '@/helpers/geometry';
 import { compareStrips, QUICK, type Comparison } from './compareStrips';
 import type { Changes } from './findChanges';
 import type { Frame } from './Frame';
+import { doubtOf } from './judgeShifts';
 import { judgeStep, type Span, type Step } from './judgeStep';
 import type { Pace } from './pacer';
 import { otherAxis } from './strip';
@@ -11,6 +12,8 @@ import { Track } from './Track';
 const SHORTEST_STAY = 0.4;
 /** One frame at 24 a second. */
 const LONGEST_FRAME = 0.042;
+/** With a shift less doubtful than this in one direction, the other is not tried. */
+const PLAUSIBLE = 0.1;
 /** How many earlier pages a lost track is looked for on. */
 const PAGES_RECALLED = 2;
 
@@ -56,8 +59,9 @@ export class Follower {
     let step = judgeStep(comparison, context);
     const across = otherAxis(axis);
     const unplaced =
-      step.kind !== 'moved' &&
       step.kind !== 'still' &&
+      comparison.possible.every((one) => doubtOf(one) > PLAUSIBLE) &&
+      step.kind !== 'moved' &&
       !isConfined(comparison.changes);
     if (unplaced && this.track.travel < 1 && frame.has(across)) {
       const turned = judgeStep(await this.compare(frame, across), {

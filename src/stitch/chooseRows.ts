@@ -9,8 +9,8 @@ export interface Piece {
   to: number;
 }
 
-/** One more frame is worth it to avoid about a dozen rows of a covered cell. */
-const SEAM = 3;
+/** One more frame is worth it to avoid a single band that is surely covered. */
+const SEAM = 6;
 /** A seam through a playing video or a button shows more than either does whole. */
 const SEAM_IN_UNREST = 6;
 const BANDS_A_STEP = 256;

@@ -16,8 +16,8 @@ export interface Effort {
   proposals: number;
   /** Proposals with less than this share of the leader's votes are not checked. */
   voteShare: number;
-  /** Whether the screens are close enough in time for a playing video to pass for a scroll. */
-  layers: boolean;
+  /** Frames are close enough in time for a playing video to pass for a scroll, and too uneven in sharpness for slight flaws to mean anything. */
+  frames: boolean;
   /** Among look-alike rows, how many times as doubtful as the winner every other shift must be. */
   lookAlikeMargin: number;
 }
@@ -26,16 +26,19 @@ export interface Effort {
 export const THOROUGH: Effort = {
   proposals: 12,
   voteShare: 0,
-  layers: false,
+  frames: false,
   lookAlikeMargin: 12,
 };
 /** For video, where a frame in between settles any doubt. */
 export const QUICK: Effort = {
   proposals: 5,
   voteShare: 0.15,
-  layers: true,
+  frames: true,
   lookAlikeMargin: 4,
 };
+
+/** Once a shift between frames fits this well, only those with nearly its votes could rival it. */
+const SETTLED = { doubt: 0.005, voteShare: 0.75 };
 
 /** A shift that fits this well and still proves nothing is one of many among look-alike rows. */
 const LOOK_ALIKE_DOUBT = 0.2;
@@ -70,13 +73,17 @@ export const compareStrips = async (
   const weighed: Evidence[] = [];
   const weigh = async (proposals: Proposal[]): Promise<Verdict> => {
     for (const { shift, votes } of proposals) {
-      if (votes < effort.voteShare * proposals[0].votes) break;
+      const settled =
+        effort.frames && weighed.some((done) => doubtOf(done) < SETTLED.doubt);
+      const share = settled ? SETTLED.voteShare : effort.voteShare;
+      if (votes < share * proposals[0].votes) break;
       if (weighed.some((done) => Math.abs(done.shift - shift) < 2)) continue;
       await pace();
-      weighed.push(weighShift(changes, refineShift(a, changes.b, shift)));
+      const evidence = weighShift(changes, refineShift(a, changes.b, shift));
+      weighed.push(effort.frames ? { ...evidence, flaws: 0 } : evidence);
     }
     await pace();
-    const ofPage = effort.layers
+    const ofPage = effort.frames
       ? withoutLayers(weighed, changes.screen)
       : weighed;
     return judgeShifts(ofPage, changes, effort.lookAlikeMargin);

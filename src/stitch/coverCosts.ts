@@ -1,10 +1,12 @@
+import { clamp } from '@/helpers/clamp';
 import { findConflicts, type Conflicts } from './findConflicts';
-import { COLUMNS, GRAIN, isOuter } from './grid';
+import { isOuter } from './grid';
 import type { Pace } from './pacer';
-import { BAND, distanceFrom, rowOf, type Sheet } from './sheet';
+import { BAND, rowOf, type Sheet } from './sheet';
+import { whichIsCovered } from './whichIsCovered';
 import type { Bars } from './types';
 
-/** For each band of one sheet. A cell that is surely covered costs 1. */
+/** For each band of one sheet. A band that is surely covered costs 9. */
 export interface Costs {
   /** Of showing the band from this sheet. */
   show: Float32Array;
@@ -15,12 +17,14 @@ export interface Costs {
 /** A band is spoiled by a few covered cells; more make it little worse. */
 const MOST_CELLS = 3;
 /** Far above any conflict, and rising with depth, so that a bar shows only where nothing else can. */
-const IN_A_BAR = 10;
+const IN_A_BAR = 50;
 /** Pills, buttons and shadows gather in this share of the page next to each bar. */
 const FRINGE = 0.2;
-const IN_THE_FRINGE = 0.12;
+const IN_THE_FRINGE = 0.2;
 /** A screenful from a moving frame costs less than a seam, so this only breaks ties. */
 const IN_MOTION = 0.004;
+
+const INNER_COLUMNS = 0x7ffffffe;
 
 /** How far a band lies from the nearer bar, as a share of the rows between the bars. */
 const insetOf = (sheet: Sheet, band: number, bars: Bars): number => {
@@ -32,31 +36,6 @@ const insetOf = (sheet: Sheet, band: number, bars: Bars): number => {
   return inset / Math.max(1, sheet.length - bars.start - bars.end);
 };
 
-/** How much a cell looks like something laid over the page, from 0 to 1. */
-const suspicionOf = (
-  sheets: Sheet[],
-  index: number,
-  band: number,
-  column: number,
-): number => {
-  const { bands, firstBand, ground } = sheets[index];
-  const cell = (band - firstBand) * COLUMNS + column;
-  const grey = bands[cell];
-  if (isOuter(column)) {
-    // An indicator stands out from the cell beside it.
-    const beside = bands[column === 0 ? cell + 1 : cell - 1];
-    const apart = Math.min(Math.abs(grey - beside), Math.abs(grey - ground));
-    return Math.min(1, apart / (3 * GRAIN));
-  }
-  if (Math.abs(grey - ground) <= GRAIN) return 0;
-  // A button is at the same place on screen in the sheets on either side.
-  const neighbours = [sheets[index - 1], sheets[index + 1]].filter(Boolean);
-  const same = neighbours.filter(
-    (other) => distanceFrom(other, cell, grey) <= GRAIN,
-  );
-  return (same.length / neighbours.length) ** 2;
-};
-
 interface Ledger extends Costs {
   witnesses: Uint8Array;
 }
@@ -64,35 +43,37 @@ interface Ledger extends Costs {
 const shareBlame = (
   sheets: Sheet[],
   ledgers: Ledger[],
-  { upper, lower, firstBand, masks }: Conflicts,
+  { upper, lower, close, firstBand, masks }: Conflicts,
   bars: Bars,
 ): void => {
   const [a, b] = [sheets[upper], sheets[lower]];
   const [ofA, ofB] = [ledgers[upper], ledgers[lower]];
   for (let i = 0; i < masks.length; i++) {
+    if (close && masks[i] === 0) continue;
     const band = firstBand + i;
     const inA = band - a.firstBand;
     const inB = band - b.firstBand;
     ofA.witnesses[inA]++;
     ofB.witnesses[inB]++;
     if (masks[i] === 0) continue;
+    // Where much differs, the outer columns differ with it, and not for an indicator.
+    const inner = masks[i] & INNER_COLUMNS;
+    const blamed = inner & (inner - 1) ? inner : masks[i];
     let cells = 0;
     let lean = 0;
-    for (let rest = masks[i]; rest && cells < MOST_CELLS; rest &= rest - 1) {
+    for (let rest = blamed; rest && cells < MOST_CELLS; rest &= rest - 1) {
       const column = 31 - Math.clz32(rest & -rest);
       // An indicator is one cell wide, and spoils a band as much as a button does.
       const weight = isOuter(column) ? MOST_CELLS : 1;
-      lean +=
-        weight *
-        (suspicionOf(sheets, upper, band, column) -
-          suspicionOf(sheets, lower, band, column));
+      lean += weight * whichIsCovered(sheets, upper, lower, band, column);
       cells += weight;
     }
     // Failing other signs, the sheet that has the band nearer to a bar is the covered one.
     const nearer = insetOf(b, band, bars) - insetOf(a, band, bars);
-    const onA = cells * (0.5 + 0.3 * nearer) + 0.35 * lean;
+    const onA = cells * clamp(0.5 + 0.4 * nearer + (0.45 * lean) / cells, 0, 1);
     ofA.show[inA] += onA;
     ofB.show[inB] += cells - onA;
+    if (inner === 0) continue;
     ofA.unrest[inA] += cells;
     ofB.unrest[inB] += cells;
   }
@@ -118,6 +99,8 @@ export const coverCosts = async (
   }
   for (const [index, sheet] of sheets.entries()) {
     const { show, unrest, witnesses } = ledgers[index];
+    // Squared, so that one witness among several who disagrees costs next to nothing.
+    const covered = show.map((blame, i) => (blame / (witnesses[i] || 1)) ** 2);
     const motion = sheet.held > 0 ? 0 : IN_MOTION;
     for (let i = 0; i < show.length; i++) {
       const inset = insetOf(sheet, sheet.firstBand + i, bars);
@@ -125,9 +108,14 @@ export const coverCosts = async (
         inset < 0
           ? IN_A_BAR * (1 - inset)
           : IN_THE_FRINGE * Math.max(0, 1 - inset / FRINGE);
-      const heard = witnesses[i] || 1;
-      show[i] = show[i] / heard + place + motion;
-      unrest[i] /= heard;
+      // The first and last rows of what covers the page fill too little of a band to be seen.
+      const around = Math.max(
+        covered[i - 1] ?? 0,
+        covered[i],
+        covered[i + 1] ?? 0,
+      );
+      show[i] = around + place + motion;
+      unrest[i] /= witnesses[i] || 1;
     }
     await pace();
   }

@@ -9,6 +9,8 @@ export interface Conflicts {
   /** Indexes of the sheets. */
   upper: number;
   lower: number;
+  /** Close sheets that agree prove nothing, though those that differ do. */
+  close: boolean;
   firstBand: number;
   /** For each band that both show between their bars, one bit for each column that differs. */
   masks: Int32Array;
@@ -17,7 +19,7 @@ export interface Conflicts {
 /** More witnesses than this add cost and no certainty. */
 const WITNESSES = 6;
 /** Sheets closer than this share of the screen have the same things floating over the same rows. */
-const TOO_CLOSE = 1 / 40;
+const CLOSE = 1 / 12;
 /** A scroll indicator fills only a quarter of its cell. */
 const INDICATOR_GRAIN = 5;
 /** A column that differs this often does not scroll: it is wallpaper, or a fixed margin. */
@@ -54,7 +56,7 @@ const withoutRestlessColumns = async (
 ): Promise<Conflicts[]> => {
   const counts = new Int32Array(COLUMNS);
   let bands = 0;
-  for (const { masks } of all) {
+  for (const { masks } of all.filter(({ close }) => !close)) {
     for (let i = 0; i < masks.length; i++) {
       for (let rest = masks[i]; rest !== 0; rest &= rest - 1) {
         counts[31 - Math.clz32(rest & -rest)]++;
@@ -90,13 +92,13 @@ export const findConflicts = async (
     let witnesses = 0;
     for (let lower = upper + 1; lower < sheets.length; lower++) {
       const b = sheets[lower];
-      if (b.top - a.top < TOO_CLOSE * a.length) continue;
+      const close = b.top - a.top < CLOSE * a.length;
       const bottom = Math.min(bottomOf(a), bottomOf(b));
       const from = Math.ceil((b.top + bars.start) / BAND) + 1;
       const to = Math.floor((bottom - bars.end) / BAND) - 1;
-      if (to <= from || witnesses++ === WITNESSES) break;
+      if (to <= from || (!close && witnesses++ === WITNESSES)) break;
       const masks = masksOf(a, b, from, to);
-      all.push({ upper, lower, firstBand: from, masks });
+      all.push({ upper, lower, close, firstBand: from, masks });
     }
     await pace();
   }

@@ -56,12 +56,11 @@ export const probeVideo = async (path: string): Promise<Probe | null> => {
   ];
   const { stdout } = await promisify(execFile)(
     'ffprobe',
-    // The sizes are in the header, so no frames need decoding to find them.
+
     [
       '-v',
       'error',
-      '-skip_frame',
-      'all',
+
       '-select_streams',
       'V:0',
       '-show_entries',
