@@ -8,14 +8,14 @@ import { FONT, RADIUS, SPACE, TOUCH_SIZE, TYPE_SIZE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 
 const COLOURS = [
-  { label: 'White', value: '#ffffff' },
-  { label: 'Black', value: '#111111' },
-  { label: 'Red', value: '#e5484d' },
-  { label: 'Yellow', value: '#ffc53d' },
-  { label: 'Green', value: '#30a46c' },
-  { label: 'Blue', value: '#0f7ae5' },
-  { label: 'Teal', value: '#1c4b4f' },
-  { label: 'Grey', value: '#d9dede' },
+  { label: 'White', hex: '#ffffff' },
+  { label: 'Black', hex: '#111111' },
+  { label: 'Red', hex: '#e5484d' },
+  { label: 'Yellow', hex: '#ffc53d' },
+  { label: 'Green', hex: '#30a46c' },
+  { label: 'Blue', hex: '#0f7ae5' },
+  { label: 'Teal', hex: '#1c4b4f' },
+  { label: 'Grey', hex: '#d9dede' },
 ];
 
 /** A few colours, and a field for any other. */
@@ -47,20 +47,20 @@ export const Swatches = ({
         <Box row role="radiogroup" aria-label={label}>
           {COLOURS.map((colour) => (
             <Tappable
-              key={colour.value}
+              key={colour.hex}
               role="radio"
               aria-label={colour.label}
-              aria-checked={colour.value === value}
-              onPress={() => onChange(colour.value)}
+              aria-checked={colour.hex === value}
+              onPress={() => onChange(colour.hex)}
               style={[
                 styles.ring,
-                colour.value === value && { borderColor: palette.accent },
+                colour.hex === value && { borderColor: palette.accent },
               ]}
             >
               <View
                 style={[
                   styles.swatch,
-                  { backgroundColor: colour.value, borderColor: palette.muted },
+                  { backgroundColor: colour.hex, borderColor: palette.muted },
                 ]}
               />
             </Tappable>

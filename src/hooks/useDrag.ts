@@ -16,6 +16,7 @@ export const useDrag = <Start>(
   // Screen positions, because a handle moves under the finger that drags it.
   const origin = useRef<Point>({ x: 0, y: 0 });
   const drag = useRef<{ start: Start; moved: Point } | null>(null);
+  /* eslint-disable react-hooks/refs -- a gesture's callbacks run on touch, never while rendering */
   return Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)

@@ -74,7 +74,7 @@ export const useLineUp = (project: Project): LineUp => {
     return () => controller.abort();
   }, [key, looking, store]);
 
-  const use = (chosen: StillsPlan): void => {
+  const adopt = (chosen: StillsPlan): void => {
     const before = current();
     if (!before) return;
     const anyMatch =
@@ -90,14 +90,14 @@ export const useLineUp = (project: Project): LineUp => {
     if (!result || !present || matchingKey(present) !== key) return;
     // Another order or direction is only ever offered, never imposed.
     if (result.better) setFound({ key, plan: result.better });
-    else use(result.plan);
+    else adopt(result.plan);
   };
 
   const offered =
     found?.key === key ? describeOffer(found.plan, project) : null;
   return {
     job,
-    offer: found && offered && { ...offered, accept: () => use(found.plan) },
+    offer: found && offered && { ...offered, accept: () => adopt(found.plan) },
     outcome: done?.after === project ? done.message : null,
     lineUp: () => void lineUp(),
     dismiss: () => {

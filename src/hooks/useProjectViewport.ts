@@ -18,14 +18,19 @@ export const useProjectViewport = (
   layout: Layout,
   window: Size,
   seam: number | null,
+  startAt: string | null,
 ): Viewport => {
   const { axis, width, height } = layout;
   const scene = { picture: { width, height }, window, margin: SPACE.lg };
   const breadth = axis === 'vertical' ? width : height;
   const fitted = Math.min(fitZoom(scene, axis), WIDEST_START / breadth);
+  const first = layout.placed.find(({ item }) => item.id === startAt)?.rect ?? {
+    x: 0,
+    y: 0,
+  };
   const viewport = useViewport(scene, {
-    x: scene.margin,
-    y: scene.margin,
+    x: scene.margin - first.x * fitted,
+    y: scene.margin - first.y * fitted,
     zoom: fitted,
   });
 

@@ -47,6 +47,8 @@ export const settleSeams = (before: Project, after: Project): Project => {
     old > 0 &&
     old < was.length &&
     was[old].item.seam !== 'untouched';
+  const hadSeamAfter = (old: number | undefined): boolean =>
+    old !== undefined && hadSeam(old + 1);
 
   const wanted: (number | null)[] = after.items.map(() => null);
   const items = after.items.map((item, index): Item => {
@@ -61,9 +63,9 @@ export const settleSeams = (before: Project, after: Project): Project => {
       !unturned(index - 1) ||
       !unturned(index)
     ) {
-      return hadSeam(b) || hadSeam(a === undefined ? a : a + 1)
-        ? inDoubt(item)
-        : loose;
+      const broken =
+        hadSeam(b) || hadSeamAfter(a) || (hadSeam(a) && hadSeamAfter(b));
+      return broken ? inDoubt(item) : loose;
     }
     if (isLinedUp(item)) {
       wanted[index] = carriedOverlap(

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { selectionAtom } from '@/atoms/editor';
+import { historyAtom, selectionAtom } from '@/atoms/editor';
 import { Dock } from '@/components/Dock';
 import { EditorNotices } from '@/components/Editor/EditorNotices';
 import { EditorTabs } from '@/components/Editor/EditorTabs';
@@ -26,6 +26,8 @@ import type { Project } from '@/project/schema';
 export const Editor = ({ project }: { project: Project }): ReactElement => {
   const palette = usePalette();
   const layout = layoutProject(project);
+  // What need not follow a finger takes this, and stays still and cheap during a drag.
+  const settled = useAtomValue(historyAtom)?.present ?? project;
   const selection = useAtomValue(selectionAtom);
   // Undo can take away what was selected; nothing is selected then.
   const index = project.items.findIndex(({ id }) => id === selection?.id);
@@ -33,16 +35,19 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
     selection?.kind === 'item' && index >= 0 ? project.items[index] : null;
   const seam = selection?.kind === 'seam' && index > 0 ? index : null;
 
+  const [lastItemId, setLastItemId] = useState<string | null>(null);
+  if (item && item.id !== lastItemId) setLastItemId(item.id);
+
   const [tool, setTool] = useState<ItemTool>('trim');
   const tiles = usePreviewTiles();
-  const lineUp = useLineUp(project);
+  const lineUp = useLineUp(settled);
   const adding = useAddToProject(project.items.length);
   const seamControl = useSeamControl(project, seam);
 
   return (
     <KeyboardRoom>
       <EditorNotices
-        project={project}
+        project={settled}
         seam={seam}
         lineUp={lineUp}
         adding={adding}
@@ -65,6 +70,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
                 project={project}
                 layout={layout}
                 seam={seam}
+                startAt={lastItemId}
                 control={seamControl}
                 window={window}
                 tiles={tiles}
@@ -76,7 +82,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
       </Measured>
       <Dock>
         <ItemStrip
-          items={project.items}
+          items={settled.items}
           selectedId={item?.id}
           onAdd={adding.add}
         />
@@ -96,7 +102,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
           />
         )}
         <EditorTabs
-          project={project}
+          project={item || seam !== null ? settled : project}
           hidden={item !== null || seam !== null}
           onLineUp={lineUp.lineUp}
         />

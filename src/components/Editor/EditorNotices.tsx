@@ -115,7 +115,7 @@ export const EditorNotices = ({
         </Notice>
       );
     }
-    return outcome ? (
+    return outcome && seam === null ? (
       <Notice kind="done" message={outcome} onDismiss={lineUp.dismiss} />
     ) : null;
   };

@@ -1,5 +1,9 @@
+import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { selectionAtom } from '@/atoms/editor';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Panel } from '@/components/Editor/Panel';
 import { Label } from '@/components/Label';
@@ -38,6 +42,7 @@ export const LayoutPanel = ({
   onLineUp: () => void;
 }): ReactElement => {
   const { apply, sliding } = useEdits();
+  const select = useSetAtom(selectionAtom);
   const { bars, items } = project;
   const [group, setGroup] = useState<Group>(bars ? 'seams' : 'direction');
   const repeats =
@@ -69,15 +74,21 @@ export const LayoutPanel = ({
               onChange={(dropped) => apply(dropBars(dropped))}
             />
           )}
-          {items.some(({ seam }, index) => index > 0 && seam !== 'matched') ||
-          !bars ? (
+          <Box row wrap gap="sm">
             <Button
-              label="Line up all seams"
+              label="Line up all"
               icon="sparkles-outline"
               disabled={items.length < 2}
+              style={styles.action}
               onPress={onLineUp}
             />
-          ) : null}
+            <Button
+              label="Adjust by hand"
+              disabled={items.length < 2}
+              style={styles.action}
+              onPress={() => select({ kind: 'seam', id: items[1].id })}
+            />
+          </Box>
         </>
       )}
       {group === 'spacing' && (
@@ -124,3 +135,5 @@ export const LayoutPanel = ({
     </Panel>
   );
 };
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -43,6 +43,7 @@ export const ProjectStage = ({
   project,
   layout,
   seam,
+  startAt,
   control,
   window,
   tiles,
@@ -50,13 +51,15 @@ export const ProjectStage = ({
   project: Project;
   layout: Layout;
   seam: number | null;
+  /** The item to open on; otherwise the start. */
+  startAt: string | null;
   control: SeamControl;
   window: Size;
   tiles: PreviewTiles;
 }): ReactElement => {
   const select = useSetAtom(selectionAtom);
   const dragging = useAtomValue(draggingAtom);
-  const viewport = useProjectViewport(layout, window, seam);
+  const viewport = useProjectViewport(layout, window, seam, startAt);
   const movable = project.spacing === 0;
   const seamDrag = useSeamDrag(
     viewport,
