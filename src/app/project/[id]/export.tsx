@@ -1,0 +1,3 @@
+import { ExportScreen } from '@/components/Export/ExportScreen';
+
+export default ExportScreen;
