@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   body: { justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, padding: SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 80, padding: SPACE.sm },
 });

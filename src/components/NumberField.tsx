@@ -42,7 +42,7 @@ export const NumberField = ({
       style={[
         styles.field,
         {
-          width: 60 * fontScale,
+          width: 54 * fontScale,
           color: palette.text,
           backgroundColor: palette.raised,
         },

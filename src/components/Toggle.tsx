@@ -29,10 +29,15 @@ export const Toggle = ({
         style={[
           styles.track,
           value && styles.on,
-          { backgroundColor: value ? palette.accent : palette.muted },
+          { backgroundColor: value ? palette.accent : palette.line },
         ]}
       >
-        <View style={[styles.thumb, { backgroundColor: palette.ground }]} />
+        <View
+          style={[
+            styles.thumb,
+            { backgroundColor: value ? palette.ground : palette.muted },
+          ]}
+        />
       </View>
     </Tappable>
   );

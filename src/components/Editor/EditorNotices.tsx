@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useSetAtom } from 'jotai';
+import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -29,7 +29,7 @@ export const EditorNotices = ({
   adding: AddToProject;
   previewError: string | null;
 }): ReactElement | null => {
-  const select = useSetAtom(selectionAtom);
+  const [selection, select] = useAtom(selectionAtom);
   const saving = useAutosave(project.id);
   const [greeting, setGreeting] = useState(
     useLocalSearchParams<{ notice?: string }>().notice,
@@ -89,7 +89,7 @@ export const EditorNotices = ({
           onDismiss={() => setGreeting(undefined)}
         />
       );
-    if (offer && seam === null) {
+    if (offer && !selection) {
       return (
         <Notice
           icon="sparkles-outline"
@@ -115,7 +115,7 @@ export const EditorNotices = ({
         </Notice>
       );
     }
-    return outcome && seam === null ? (
+    return outcome && !selection ? (
       <Notice kind="done" message={outcome} onDismiss={lineUp.dismiss} />
     ) : null;
   };
