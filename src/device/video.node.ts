@@ -1,11 +1,16 @@
 import sharp from 'sharp';
-import { LIMITS } from '@/constants';
 import { messageOf } from '@/helpers/messageOf';
 import type { Pixels } from '@/stitch/types';
 import { fullFrames } from './ffmpeg/fullFrames';
-import { probeVideo, type Probe } from './ffmpeg/probeVideo';
+import { probeVideo } from './ffmpeg/probeVideo';
 import { ShrunkStream } from './ffmpeg/ShrunkStream';
 import type { Video } from './types';
+import {
+  DAMAGED,
+  NO_PICTURE,
+  refuseIfTooLong,
+  UnreadableVideo,
+} from './unreadableVideo';
 
 export interface NodeVideo extends Video {
   /** Many full-size frames from one pass, each with those of `times` that show it. */
@@ -14,33 +19,24 @@ export interface NodeVideo extends Video {
   ) => AsyncGenerator<Pixels & { times: number[] }, void>;
 }
 
-const unreadable = (reason: string): Error =>
-  new Error(`Can't read this video. ${reason}`);
-
 const reasonFor = (error: unknown): string => {
   const message = messageOf(error);
   if (message.includes('ENOENT'))
     return 'ffmpeg and ffprobe must be installed.';
-  if (message.includes('No such file')) return 'The file does not exist.';
-  return 'The file is damaged, or is not a video that can be decoded.';
+  return message.includes('No such file')
+    ? 'The file does not exist.'
+    : DAMAGED;
 };
 
 const refuse = (error: unknown): never => {
-  throw unreadable(reasonFor(error));
-};
-
-const probeOrRefuse = async (path: string): Promise<Probe> => {
-  const probe = await probeVideo(path).catch(refuse);
-  if (!probe) throw unreadable('The file has no picture.');
-  if (Math.floor(probe.duration) > LIMITS.videoSeconds) {
-    throw unreadable(`It is longer than ${LIMITS.videoSeconds / 60} minutes.`);
-  }
-  return probe;
+  throw new UnreadableVideo(reasonFor(error));
 };
 
 /** Opens the video file at `path` with ffmpeg. */
 export const openVideo = async (path: string): Promise<NodeVideo> => {
-  const probe = await probeOrRefuse(path);
+  const probe = await probeVideo(path).catch(refuse);
+  if (!probe) throw new UnreadableVideo(NO_PICTURE);
+  refuseIfTooLong(probe.duration);
   const streams = new Map<string, ShrunkStream>();
   const closeAllBut = async (keys: string[]): Promise<void> => {
     for (const [key, stream] of streams) {
@@ -49,7 +45,7 @@ export const openVideo = async (path: string): Promise<NodeVideo> => {
       await stream.close();
     }
   };
-  async function* readFrames(
+  const readFrames = async function* (
     times: number[],
   ): ReturnType<NodeVideo['readFrames']> {
     try {
@@ -57,7 +53,7 @@ export const openVideo = async (path: string): Promise<NodeVideo> => {
     } catch (error) {
       refuse(error);
     }
-  }
+  };
   return {
     width: probe.width,
     height: probe.height,
@@ -79,7 +75,7 @@ export const openVideo = async (path: string): Promise<NodeVideo> => {
         const raw = { width, height, channels: 4 } as const;
         return sharp(rgba, { raw }).png({ compressionLevel: 1 }).toBuffer();
       }
-      throw unreadable('The file has no picture.');
+      throw new UnreadableVideo(NO_PICTURE);
     },
     close: () => closeAllBut([]),
   };

@@ -9,7 +9,7 @@ export interface Piece {
   to: number;
 }
 
-/** One more frame is worth it to avoid a single band that is surely covered. */
+/** One more frame is worth it to avoid even one band that is surely covered. */
 const SEAM = 6;
 /** A seam through a playing video or a button shows more than either does whole. */
 const SEAM_IN_UNREST = 6;

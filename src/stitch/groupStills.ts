@@ -19,7 +19,7 @@ const LOOK_BACK = 3;
 /** Enough to sort about twenty shuffled screenshots, and a bound on the time spent on fifty. */
 const MOST_SEARCHES = 200;
 /** With this few groups every pair is tried, whether or not they look like one app. */
-const FEW_GROUPS = 4;
+const FEW_GROUPS = 8;
 
 const join = async (
   set: StillSet,
