@@ -1,13 +1,22 @@
-import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-
-const here = (path: string): string =>
-  fileURLToPath(new URL(path, import.meta.url));
+import {
+  EXTENSIONS,
+  fromRoot,
+  HEADLESS_SKIA,
+  SKIA,
+} from './scripts/headless/resolve.mjs';
 
 export default defineConfig({
-  resolve: { alias: { '@': here('src') } },
+  resolve: {
+    alias: [
+      { find: '@', replacement: fromRoot('src') },
+      { find: SKIA, replacement: HEADLESS_SKIA },
+    ],
+    extensions: EXTENSIONS,
+  },
   test: {
     include: ['{src,scripts}/**/*.test.ts', 'tests/*.test.ts'],
+    server: { deps: { inline: ['@shopify/react-native-skia'] } },
     testTimeout: 60_000,
   },
 });

@@ -1,0 +1,55 @@
+// CanvasKit's software drawing takes about 100 ns a pixel for anything but a straight copy of an
+// opaque image. A JavaScript loop under a JIT is some twenty times quicker, so resizing is done here.
+import type { SkImage } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { averageAreas } from '@/device/canvasKit/averageAreas';
+import { OUT_OF_MEMORY } from '@/device/outOfMemory';
+import { readRgba } from '@/device/readRgba';
+import { bandsOf } from '@/helpers/bandsOf';
+import type { Rect, Size } from '@/helpers/geometry';
+import { roundOut } from '@/helpers/roundRect';
+
+/** Small enough to stay in the processor's cache. */
+const BAND_PIXELS = 250_000;
+
+const wordsOf = (bytes: Uint8Array): Int32Array =>
+  new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4);
+
+const isOpaque = (words: Int32Array): boolean => {
+  let all = -1;
+  for (let at = 0; at < words.length; at++) all &= words[at];
+  return all >>> 24 === 255;
+};
+
+export const resample = async (
+  image: SkImage,
+  area: Rect,
+  { width, height }: Size,
+): Promise<SkImage> => {
+  const bytes = new Uint8Array(4 * width * height);
+  const { alphaType: stored } = image.getImageInfo();
+  let alphaType = AlphaType.Opaque;
+
+  for (const { from, to } of bandsOf(area, { width, height }, BAND_PIXELS)) {
+    const read = roundOut(from);
+    // Screenshots often have an alpha channel and no use for it, and premultiplying is slow.
+    let words = wordsOf(readRgba(image, read, stored));
+    if (stored !== AlphaType.Opaque && !isOpaque(words)) {
+      alphaType = AlphaType.Premul;
+      words = wordsOf(readRgba(image, read, alphaType));
+    }
+    averageAreas(
+      { ...read, words },
+      { ...from, x: from.x - read.x, y: from.y - read.y },
+      { ...to, words: wordsOf(bytes).subarray(to.y * width) },
+    );
+  }
+
+  const result = Skia.Image.MakeImage(
+    { width, height, alphaType, colorType: ColorType.RGBA_8888 },
+    Skia.Data.fromBytes(bytes),
+    4 * width,
+  );
+  if (!result) throw new Error(OUT_OF_MEMORY);
+  return result;
+};

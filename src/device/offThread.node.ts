@@ -1,0 +1,10 @@
+import type { ImageFormat, SkImage } from '@shopify/react-native-skia';
+
+export { resample } from '@/device/canvasKit/resample';
+export { decodeNow, makeSurface } from '@/device/canvasKit/surfaces';
+
+export const encode = async (
+  image: SkImage,
+  format: ImageFormat,
+  quality: number,
+): Promise<Uint8Array> => image.encodeToBytes(format, quality);

@@ -1,0 +1,65 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import type { Rect } from '@/helpers/geometry';
+import { boundsOf, intersect, mapRect } from '@/helpers/geometry';
+import { roundIn } from '@/helpers/roundRect';
+import { fillRect, withPaint } from '@/imaging/paints';
+import type { Tile } from '@/imaging/tiles';
+import { imageBounds } from '@/imaging/tiles';
+import { rotateSize } from '@/project/itemGeometry';
+import type { Placed } from '@/project/layoutProject';
+
+/** Leaves out pixels that straddle a trim: they hold some of what was cut off, and would show as a line. */
+const pixelsFor = (tile: Tile, area: Rect): Rect => {
+  const exact = mapRect(area, tile.area, imageBounds(tile.image));
+  const whole = roundIn(exact);
+  return whole.width > 0 && whole.height > 0 ? whole : exact;
+};
+
+/** Later tiles go over earlier ones. `ground` goes under each, so that clear pixels hide coarser tiles too. */
+export const drawTiles = (
+  canvas: SkCanvas,
+  { rect, source, item }: Pick<Placed, 'rect' | 'source' | 'item'>,
+  tiles: Tile[],
+  ground?: string,
+): void => {
+  const upright = boundsOf(rotateSize(rect, item.rotation));
+  canvas.save();
+  canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
+  canvas.rotate(item.rotation, 0, 0);
+  canvas.translate(-upright.width / 2, -upright.height / 2);
+  for (const tile of tiles) {
+    const area = intersect(tile.area, source);
+    if (!area) continue;
+    const target = mapRect(area, source, upright);
+    if (ground) fillRect(canvas, target, ground);
+    withPaint((paint) => {
+      if (tile.colorFilter) paint.setColorFilter(tile.colorFilter);
+      canvas.drawImageRectOptions(
+        tile.image,
+        pixelsFor(tile, area),
+        target,
+        FilterMode.Linear,
+        MipmapMode.None,
+        paint,
+      );
+    });
+  }
+  canvas.restore();
+};
+
+/** Draws the whole of one item, in canvas coordinates. */
+export const drawItem = (
+  canvas: SkCanvas,
+  placed: Placed,
+  tiles: Tile[],
+  opacity = 1,
+): void => {
+  if (opacity >= 1) return drawTiles(canvas, placed, tiles);
+  withPaint((paint) => {
+    paint.setAlphaf(opacity);
+    canvas.saveLayer(paint, placed.rect);
+  });
+  drawTiles(canvas, placed, tiles);
+  canvas.restore();
+};

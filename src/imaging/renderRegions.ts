@@ -1,0 +1,128 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { ClipOp } from '@shopify/react-native-skia';
+import { makeSurface } from '@/device/offThread';
+import { bandsOf } from '@/helpers/bandsOf';
+import type { Rect } from '@/helpers/geometry';
+import { intersect, mapRect, onAxis } from '@/helpers/geometry';
+import type { Job } from '@/helpers/job';
+import { breathe, stopIfCancelled } from '@/helpers/job';
+import { drawTiles } from '@/imaging/drawItem';
+import {
+  drawBackdrop,
+  drawOverlay,
+  uncoveredRect,
+} from '@/imaging/drawProject';
+import type { Scene } from '@/imaging/scaleScene';
+import type { Tile } from '@/imaging/tiles';
+import { cutTile, withSource } from '@/imaging/tiles';
+import { rotateSize, unrotateRect } from '@/project/itemGeometry';
+import type { Layout, Placed } from '@/project/layoutProject';
+
+/** The most that is resized and drawn between two chances for the screen. */
+const STEP_PIXELS = 3_000_000;
+
+/** A region of the scene, and where it goes on the output. */
+interface Slot {
+  from: Rect;
+  to: Rect;
+}
+
+/** The part of an item that shows in a slot, in the scene's pixels. */
+interface Piece {
+  placed: Placed;
+  rect: Rect;
+  slot: Slot;
+}
+
+const stack = (regions: Rect[], { axis }: Layout): Slot[] => {
+  let y = 0;
+  return regions.map((from) => {
+    const to = { ...onAxis(from, axis), x: 0, y };
+    y += to.height;
+    return { from, to: onAxis(to, axis) };
+  });
+};
+
+/** Grouped by file, so that each is decoded once however many items share it. */
+const piecesByFile = (layout: Layout, slots: Slot[]): Piece[][] => {
+  const groups = new Map<string, Piece[]>();
+  layout.placed.forEach((placed, index) => {
+    const { assetPath } = placed.item;
+    for (const slot of slots) {
+      const rect = intersect(uncoveredRect(layout, index), slot.from);
+      if (!rect) continue;
+      const group = groups.get(assetPath) ?? [];
+      groups.set(assetPath, [...group, { placed, rect, slot }]);
+    }
+  });
+  return [...groups.values()];
+};
+
+const drawIn = (canvas: SkCanvas, slot: Slot, draw: () => void): void => {
+  canvas.save();
+  canvas.clipRect(slot.to, ClipOp.Intersect, false);
+  canvas.translate(slot.to.x - slot.from.x, slot.to.y - slot.from.y);
+  draw();
+  canvas.restore();
+};
+
+/** Tiles are cut at exactly the size that they have on the output, so drawing only copies them. */
+const drawPiece = async (
+  canvas: SkCanvas,
+  source: Tile,
+  { placed, rect, slot }: Piece,
+  job: Job,
+): Promise<void> => {
+  const { item, kept } = placed;
+  const area = unrotateRect(mapRect(rect, placed.rect, kept), item);
+  const size = rotateSize(rect, item.rotation);
+  for (const { from, to } of bandsOf(area, size, STEP_PIXELS)) {
+    const tile = await cutTile(source, from, to);
+    drawIn(canvas, slot, () => drawTiles(canvas, placed, [tile]));
+    tile.image.dispose();
+    stopIfCancelled(job);
+    if (to.y + to.height < size.height) await breathe(job);
+  }
+};
+
+/**
+ * Renders regions of a scene one after another along its axis, holding one source at a time.
+ * `flatten` leaves no clear pixels. The caller disposes the image.
+ */
+export const renderRegions = async (
+  { project, layout }: Scene,
+  regions: Rect[],
+  { flatten }: { flatten: boolean },
+  job: Job,
+): Promise<SkImage> => {
+  stopIfCancelled(job);
+  const slots = stack(regions, layout);
+  const { x, y, width, height } = slots[slots.length - 1].to;
+  const surface = makeSurface(
+    { width: x + width, height: y + height },
+    flatten || project.cornerRadius === 0,
+  );
+  try {
+    const canvas = surface.getCanvas();
+    for (const slot of slots) {
+      drawIn(canvas, slot, () => drawBackdrop(canvas, project, layout));
+    }
+    const groups = piecesByFile(layout, slots);
+    for (const [index, pieces] of groups.entries()) {
+      await breathe(job);
+      const scale = Math.max(...pieces.map(({ placed }) => placed.scale));
+      await withSource(pieces[0].placed.item, scale, async (source) => {
+        for (const piece of pieces) await drawPiece(canvas, source, piece, job);
+      });
+      job.onProgress((index + 1) / groups.length);
+    }
+    for (const slot of slots) {
+      drawIn(canvas, slot, () =>
+        drawOverlay(canvas, project, layout, { scale: 1, flatten }),
+      );
+    }
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+};
