@@ -11,3 +11,9 @@ export interface Video extends FrameSource {
   saveFrame: (seconds: number) => Promise<Uint8Array>;
   close: () => Promise<void>;
 }
+
+/** A video that a screen can show. Calls may overlap, and are served in turn. */
+export interface ShownVideo extends Video {
+  /** The frame at `seconds` as a data URI, at most `side` pixels long. It leaves no file. */
+  picture: (seconds: number, side: number) => Promise<string>;
+}

@@ -1,0 +1,3 @@
+import { RecordingScreen } from '@/components/Recording/RecordingScreen';
+
+export default RecordingScreen;

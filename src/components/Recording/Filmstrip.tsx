@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { FrameImage } from '@/components/Recording/FrameImage';
+import { HANDLE, StripMarker } from '@/components/Recording/StripMarker';
+import { RADIUS, SPACE } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+import { useScrub } from '@/hooks/useScrub';
+import type { Marker, Timeline } from '@/hooks/useTimeline';
+
+const STRIP = 52;
+export const FILMSTRIP_HEIGHT = STRIP + 2 * SPACE.xs;
+const INSET = SPACE.md + HANDLE;
+const PICK = 12;
+
+/** The whole video from end to end: with handles while `trimming`, otherwise with its picked frames. */
+export const Filmstrip = ({
+  width,
+  tiles,
+  timeline,
+  trimming,
+}: {
+  width: number;
+  tiles: (string | undefined)[];
+  timeline: Timeline;
+  trimming: boolean;
+}): ReactElement => {
+  const palette = usePalette();
+  const length = width - 2 * INSET;
+  const scrub = useScrub(timeline, { inset: INSET, length }, trimming);
+  const leftOf = (seconds: number): number =>
+    (seconds / timeline.duration) * length;
+  const [from, to] = [leftOf(timeline.from), leftOf(timeline.to)];
+  const markers: Marker[] = trimming
+    ? ['from', 'to', 'playhead']
+    : ['playhead'];
+  const veil = [styles.over, styles.veil, { backgroundColor: palette.ground }];
+
+  return (
+    <GestureDetector gesture={scrub}>
+      <View collapsable={false} testID="filmstrip" style={styles.target}>
+        <View style={styles.strip}>
+          {tiles.map((uri, index) => (
+            <View
+              key={index}
+              style={[
+                styles.tile,
+                { backgroundColor: palette.raised, borderColor: palette.line },
+              ]}
+            >
+              <FrameImage uri={uri} transition={150} />
+            </View>
+          ))}
+          {trimming ? (
+            <>
+              <View style={[veil, { left: 0, width: from }]} />
+              <View style={[veil, { left: to, right: 0 }]} />
+              <View
+                style={[
+                  styles.over,
+                  styles.range,
+                  { left: from, width: to - from, borderColor: palette.accent },
+                ]}
+              />
+            </>
+          ) : (
+            timeline.picks.map((seconds) => (
+              <View
+                key={seconds}
+                testID="picked-mark"
+                style={[
+                  styles.pick,
+                  { left: leftOf(seconds) - PICK / 2 },
+                  {
+                    backgroundColor: palette.accent,
+                    borderColor: palette.ground,
+                  },
+                ]}
+              />
+            ))
+          )}
+          {markers.map((marker) => (
+            <StripMarker
+              key={marker}
+              marker={marker}
+              left={leftOf(timeline[marker])}
+              timeline={timeline}
+            />
+          ))}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: { paddingHorizontal: INSET, paddingVertical: SPACE.xs },
+  strip: { flexDirection: 'row', height: STRIP },
+  tile: { flex: 1, borderWidth: StyleSheet.hairlineWidth },
+  over: { position: 'absolute', top: 0, bottom: 0 },
+  veil: { opacity: 0.7 },
+  range: { borderTopWidth: 2, borderBottomWidth: 2 },
+  pick: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    width: PICK,
+    height: 2 * PICK,
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+  },
+});

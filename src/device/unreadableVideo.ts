@@ -1,0 +1,26 @@
+import { LIMITS } from '@/constants';
+import { isFullDisk, NotEnoughSpace } from '@/helpers/NotEnoughSpace';
+
+export const DAMAGED =
+  'The file is damaged, or is not a video that can be decoded.';
+export const NO_PICTURE = 'The file has no picture.';
+
+export class UnreadableVideo extends Error {
+  constructor(reason: string) {
+    super(`Can't read this video. ${reason}`);
+  }
+}
+
+/** A decoder's own errors mean nothing to the user. */
+export const refuseAsDamaged = (error: unknown): never => {
+  if (isFullDisk(error)) throw new NotEnoughSpace();
+  throw error instanceof UnreadableVideo ? error : new UnreadableVideo(DAMAGED);
+};
+
+/** A recording that the phone shows as 10:00 passes, whatever its last fraction of a second. */
+export const refuseIfTooLong = (seconds: number): void => {
+  if (Math.floor(seconds) <= LIMITS.videoSeconds) return;
+  throw new UnreadableVideo(
+    `It is longer than ${LIMITS.videoSeconds / 60} minutes.`,
+  );
+};
