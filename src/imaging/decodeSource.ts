@@ -1,5 +1,6 @@
 import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
 import { readStored } from '@/device/files';
+import { srgbFilter } from '@/imaging/colour/srgbFilter';
 import { openImage } from '@/imaging/openImage';
 import { sufficientCopy } from '@/imaging/workingCopies';
 import type { Asset } from '@/project/schema';
@@ -16,5 +17,7 @@ export const decodeSource = async (
   scale: number,
 ): Promise<Source> => {
   const bytes = await readStored(sufficientCopy(asset, scale).assetPath);
-  return { image: openImage(bytes), colorFilter: null };
+  // CanvasKit's surfaces are sRGB; native Skia's have no colour space.
+  const managed = 'CanvasKit' in globalThis;
+  return { image: openImage(bytes), colorFilter: srgbFilter(bytes, managed) };
 };

@@ -2,7 +2,9 @@ import type { Size } from '@/helpers/geometry';
 
 /** How a file says that its colours are to be read. */
 export type ColourTag =
-  { icc: Uint8Array } | { cicp: { primaries: number; transfer: number } };
+  | { icc: Uint8Array }
+  | { gamma: number }
+  | { cicp: { primaries: number; transfer: number } };
 
 /** What a file says of itself, read without decoding it. Its size is as stored, before any turn. */
 export interface Header extends Size {
