@@ -6,13 +6,18 @@ import { unattended } from '@/helpers/job';
 import { messageOf } from '@/helpers/messageOf';
 import { exportProject } from '@/imaging/exportProject';
 import { planExport } from '@/imaging/planExport';
+import { stillSource } from '@/imaging/stillSource';
 import { storeImage } from '@/imaging/storeImage';
+import { applyStillsPlan } from '@/project/applyPlan';
 import { createProject } from '@/project/createProject';
 import { layoutProject } from '@/project/layoutProject';
 import type { Asset, Project } from '@/project/schema';
 import { DEFAULT_SETTINGS } from '@/project/schema';
+import { planStills } from '@/stitch/planStills';
 import type { Options } from './stitchOptions';
 import { readOptions } from './stitchOptions';
+import type { Built } from './stitchVideo';
+import { projectOfVideo } from './stitchVideo';
 
 /** Names the file in an error. */
 const blame =
@@ -30,15 +35,40 @@ const loadImages = async (files: string[]): Promise<Asset[]> => {
   return assets;
 };
 
-const buildProject = async (options: Options): Promise<Project> => {
-  const { inputs, axis: layout, spacing, overlap } = options;
-  const assets = await loadImages(inputs);
-  const project = createProject('photos', assets, { layout, spacing });
-  const items = project.items.map((item) => ({
+/** Takes another order or direction where the app would offer it. */
+const linedUp = async (project: Project): Promise<Project> => {
+  const sources = project.items.map(stillSource);
+  const { plan, better } = await planStills(
+    sources,
+    project.layout,
+    unattended,
+  );
+  return applyStillsPlan(better ?? plan)(project);
+};
+
+const loadInputs = async ({
+  inputs,
+  video,
+  every,
+}: Options): Promise<Built> => {
+  if (!video)
+    return {
+      project: createProject('photos', await loadImages(inputs)),
+      framesRead: 0,
+    };
+  return projectOfVideo(inputs[0], every).catch(blame(inputs[0]));
+};
+
+const buildProject = async (options: Options): Promise<Built> => {
+  const { axis: layout, spacing, overlap, auto, video, every } = options;
+  const built = await loadInputs(options);
+  if (video && every === undefined) return built;
+  const items = built.project.items.map((item) => ({
     ...item,
     overlapWithPrev: overlap,
   }));
-  return { ...project, items };
+  const project = { ...built.project, layout, spacing, items };
+  return { ...built, project: auto ? await linedUp(project) : project };
 };
 
 /** Through a file beside the output, so that a failure leaves an earlier one whole. */
@@ -58,7 +88,7 @@ try {
     process.chdir(process.env.INIT_CWD ?? '.');
   }
   const options = readOptions();
-  const project = await buildProject(options);
+  const { project, ...reading } = await buildProject(options);
   const choices = {
     format: options.format,
     quality: DEFAULT_SETTINGS.defaultQuality,
@@ -68,7 +98,17 @@ try {
   const [file] = await exportProject(project, choices, unattended);
   await publish(file, options.output).catch(blame(options.output));
   const { size, scale } = planExport(layoutProject(project), choices);
-  console.log(JSON.stringify({ ...size, scale, items: project.items.length }));
+  const { items } = project;
+  const doubtfulSeams = items.filter(({ seam }) => seam === 'doubtful').length;
+  console.log(
+    JSON.stringify({
+      ...size,
+      scale,
+      items: items.length,
+      doubtfulSeams,
+      ...reading,
+    }),
+  );
 } catch (error) {
   console.error(messageOf(error).replace(/\s*\n\s*/g, ' '));
   process.exitCode = 1;
