@@ -29,7 +29,7 @@ const saveWithThumbnail = async (
   project: Project,
   thumbnail: Uint8Array,
 ): Promise<Project> => {
-  const saved = { ...project, thumbnailPath: `${newId()}.thumbnail.png` };
+  const saved = { ...project, thumbnailPath: `${newId()}.thumbnail.jpg` };
   await writeStored(saved.thumbnailPath, thumbnail);
   await projectStore.save(saved).catch(async (error: unknown) => {
     await removeStored(saved.thumbnailPath);
