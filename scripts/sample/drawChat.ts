@@ -61,7 +61,7 @@ const photo = (y: number): string =>
 
 /** Near enough for a bubble, which has room to spare. */
 const widthOf = (line: string): number =>
-  line.length * 8.6 - (line.match(/[ iljtfr.,’I]/g) ?? []).length * 4.1;
+  line.length * 8.9 - (line.match(/[ iljtfr.,’I]/g) ?? []).length * 4.1;
 
 export const drawChat = (): string => {
   let y = TOP + 16;

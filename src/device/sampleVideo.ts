@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+// eslint-disable-next-line no-restricted-imports -- assets are outside src, which is all that @/ reaches
 import sample from '../../assets/sample.mp4';
 
 /** The bundled recording. "Downloading" copies it out of the app's package, where decoders can't reach it. */

@@ -17,8 +17,9 @@ export const refuseAsDamaged = (error: unknown): never => {
   throw error instanceof UnreadableVideo ? error : new UnreadableVideo(DAMAGED);
 };
 
-/** A recording that the phone shows as 10:00 passes, whatever its last fraction of a second. */
-export const refuseIfTooLong = (seconds: number): void => {
+/** Also refuses no length at all. A recording that the phone shows as 10:00 passes, whatever its last fraction of a second. */
+export const refuseBadLength = (seconds: number): void => {
+  if (!(seconds > 0)) throw new UnreadableVideo(NO_PICTURE);
   if (Math.floor(seconds) <= LIMITS.videoSeconds) return;
   throw new UnreadableVideo(
     `It is longer than ${LIMITS.videoSeconds / 60} minutes.`,

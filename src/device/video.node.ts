@@ -8,7 +8,7 @@ import type { Video } from './types';
 import {
   DAMAGED,
   NO_PICTURE,
-  refuseIfTooLong,
+  refuseBadLength,
   UnreadableVideo,
 } from './unreadableVideo';
 
@@ -36,7 +36,7 @@ const refuse = (error: unknown): never => {
 export const openVideo = async (path: string): Promise<NodeVideo> => {
   const probe = await probeVideo(path).catch(refuse);
   if (!probe) throw new UnreadableVideo(NO_PICTURE);
-  refuseIfTooLong(probe.duration);
+  refuseBadLength(probe.duration);
   const streams = new Map<string, ShrunkStream>();
   const closeAllBut = async (keys: string[]): Promise<void> => {
     for (const [key, stream] of streams) {

@@ -10,7 +10,7 @@ import {
   framePixels,
 } from '@/device/frames/resizeFrame';
 import type { ShownVideo } from '@/device/types';
-import { refuseAsDamaged, refuseIfTooLong } from '@/device/unreadableVideo';
+import { refuseAsDamaged, refuseBadLength } from '@/device/unreadableVideo';
 import { clamp } from '@/helpers/clamp';
 
 /** A frame that was just matched is often shown next, and taking it again would cost a seek. */
@@ -40,7 +40,7 @@ const lastFrame = async (
 /** Opens a video with the phone's own decoders. Frames stay in native memory until they are small. */
 export const openVideo = async (uri: string): Promise<ShownVideo> => {
   const duration = await durationOf(uri).catch(refuseAsDamaged);
-  refuseIfTooLong(duration);
+  refuseBadLength(duration);
   const grabber =
     Platform.OS === 'ios' ? grabWithThumbnails(uri) : grabWithPlayer(uri);
   const [end, last] = await lastFrame(grabber, duration);

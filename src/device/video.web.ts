@@ -10,7 +10,7 @@ import type { ShownVideo } from '@/device/types';
 import {
   NO_PICTURE,
   refuseAsDamaged,
-  refuseIfTooLong,
+  refuseBadLength,
   UnreadableVideo,
 } from '@/device/unreadableVideo';
 import { rotateSize } from '@/project/itemGeometry';
@@ -42,7 +42,7 @@ const openInput = async (input: Input): Promise<ShownVideo> => {
   // A video that was trimmed without encoding keeps frames from before time zero.
   const start = Math.max(0, await track.getFirstTimestamp());
   const duration = (await track.computeDuration()) - start;
-  refuseIfTooLong(duration);
+  refuseBadLength(duration);
   await refuseIfUndecodable(track);
 
   const stream = new FrameStream(track);
@@ -61,7 +61,8 @@ const openInput = async (input: Input): Promise<ShownVideo> => {
       (await frameAt(seconds))
         .draw(pictureSize(size, side))
         .toDataURL('image/jpeg', PICTURE_QUALITY),
-    saveFrame: async (seconds) => encode((await frameAt(seconds)).draw(size)),
+    saveFrame: async (seconds) =>
+      encode((await frameAt(seconds)).draw(size, true)),
     close: async () => {
       await stream.stop();
       input.dispose();

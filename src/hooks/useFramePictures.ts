@@ -59,6 +59,8 @@ export const useFramePictures = (
   return {
     large: nearest?.uri,
     settled,
-    smallAt: (seconds) => byTime.get(seconds),
+    smallAt: (seconds) =>
+      byTime.get(seconds) ??
+      (large?.seconds === seconds ? large.uri : undefined),
   };
 };

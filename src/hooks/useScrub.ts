@@ -32,6 +32,7 @@ export const useScrub = (
     timeline.move(marker, (x - inset - offset) / perSecond);
   };
 
+  /* eslint-disable react-hooks/refs -- a gesture's callbacks run on touch, never while rendering */
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)

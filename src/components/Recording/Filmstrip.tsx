@@ -9,9 +9,9 @@ import { useScrub } from '@/hooks/useScrub';
 import type { Marker, Timeline } from '@/hooks/useTimeline';
 
 const STRIP = 52;
-export const FILMSTRIP_HEIGHT = STRIP + 2 * SPACE.xs;
+export const FILMSTRIP_HEIGHT = STRIP + SPACE.sm + SPACE.xs;
 const INSET = SPACE.md + HANDLE;
-const PICK = 12;
+const PICK = 14;
 
 /** The whole video from end to end: with handles while `trimming`, otherwise with its picked frames. */
 export const Filmstrip = ({
@@ -94,7 +94,11 @@ export const Filmstrip = ({
 };
 
 const styles = StyleSheet.create({
-  target: { paddingHorizontal: INSET, paddingVertical: SPACE.xs },
+  target: {
+    paddingHorizontal: INSET,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+  },
   strip: { flexDirection: 'row', height: STRIP },
   tile: { flex: 1, borderWidth: StyleSheet.hairlineWidth },
   over: { position: 'absolute', top: 0, bottom: 0 },
@@ -102,9 +106,9 @@ const styles = StyleSheet.create({
   range: { borderTopWidth: 2, borderBottomWidth: 2 },
   pick: {
     position: 'absolute',
-    top: -SPACE.xs,
+    top: -SPACE.sm,
     width: PICK,
-    height: 2 * PICK,
+    height: PICK,
     borderWidth: 2,
     borderRadius: RADIUS.pill,
   },

@@ -21,7 +21,7 @@ const TIPS: { icon: IconName; text: string }[] = [
   },
   {
     icon: 'hourglass-outline',
-    text: 'Let pictures load before you scroll past them.',
+    text: 'Let pictures load as you go.',
   },
 ];
 

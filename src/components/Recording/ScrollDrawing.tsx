@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Measured } from '@/components/Measured';
 import { RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
@@ -56,20 +57,21 @@ export const ScrollDrawing = (): ReactElement => {
                   borderWidth: 5 * unit,
                   borderRadius: 20 * unit,
                   borderColor: palette.text,
-                  padding: 4 * unit,
                 },
               ]}
             >
               <View
                 style={[
-                  styles.light,
-                  {
-                    width: 32 * unit,
-                    height: 10 * unit,
-                    backgroundColor: palette.danger,
-                  },
+                  styles.statusBar,
+                  { height: 22 * unit, backgroundColor: palette.text },
                 ]}
-              />
+              >
+                <Icon
+                  name="radio-button-on-outline"
+                  size={14 * unit}
+                  tone="onAccent"
+                />
+              </View>
             </View>
           </>
         );
@@ -88,6 +90,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.md,
   },
-  layer: { position: 'absolute' },
-  light: { alignSelf: 'center', borderRadius: RADIUS.pill },
+  layer: { position: 'absolute', overflow: 'hidden' },
+  statusBar: { alignItems: 'center' },
 });

@@ -24,12 +24,12 @@ const stepsDown = (from: Size, to: Size): Size[] => {
   return [next, ...stepsDown(next, to)];
 };
 
-/** Has native code resize and save a frame, and deletes the file once `use` has read it. */
+/** Has native code resize and save a frame, and deletes the file once `take` has read it. */
 const resized = async <Result>(
   frame: Grabbed,
   size: Size,
   options: SaveOptions,
-  use: (saved: ImageResult) => Result | Promise<Result>,
+  take: (saved: ImageResult) => Result | Promise<Result>,
 ): Promise<Result> => {
   const context = ImageManipulator.manipulate(frame.source);
   stepsDown(frame, size).forEach((step) => context.resize(step));
@@ -39,7 +39,7 @@ const resized = async <Result>(
     .catch(rethrowWriteError)
     .finally(() => image.release());
   try {
-    return await use(saved);
+    return await take(saved);
   } finally {
     await removeTemp(saved.uri);
   }
