@@ -9,6 +9,7 @@ import { NewButtons } from '@/components/home/NewButtons';
 import { NoProjects } from '@/components/home/NoProjects';
 import { ProjectMenu } from '@/components/home/ProjectMenu';
 import { ProjectRow } from '@/components/home/ProjectRow';
+import { Toolbox } from '@/components/home/Toolbox';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Notice } from '@/components/Notice';
@@ -62,6 +63,7 @@ export const HomeScreen = (): ReactElement => {
           </Box>
         }
         ListEmptyComponent={projects && <NoProjects />}
+        ListFooterComponent={projects && <Toolbox />}
         renderItem={({ item }) => (
           <ProjectRow
             entry={item}

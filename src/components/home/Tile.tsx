@@ -13,11 +13,14 @@ export const Tile = ({
   label,
   hint,
   icon,
+  quiet = false,
   ...props
 }: {
   label: string;
   hint: string;
   icon: IconName;
+  /** Stands back from the tiles that start a project. */
+  quiet?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }): ReactElement => {
@@ -28,7 +31,10 @@ export const Tile = ({
       aria-label={label}
       style={[
         styles.tile,
-        { flexBasis: 136 * fontScale, backgroundColor: palette.accentWash },
+        {
+          flexBasis: 136 * fontScale,
+          backgroundColor: quiet ? palette.raised : palette.accentWash,
+        },
       ]}
       {...props}
     >
