@@ -107,13 +107,14 @@ test('picked frames are exact, and in time order', async ({ page }) => {
 test('a video that never scrolls offers the other modes, and keeps its colours', async ({
   page,
 }) => {
-  await open(page, plainClip(2, '0x8ad814'));
+  await open(page, plainClip(2, [175, 55, 102]));
   await button(page, 'Stitch').click();
   await expect(page.getByRole('alert')).toContainText('never scrolls');
   await button(page, 'Every N s').click();
   await button(page, 'Stitch 2 frames').click();
   const colour = colourAt(await exportImage(page), 32, 64);
-  [0x8a, 0xd8, 0x14].forEach((level, channel) =>
+  // What BT.709 makes of those values.
+  [138, 215, 31].forEach((level, channel) =>
     expect(Math.abs(colour[channel] - level)).toBeLessThan(4),
   );
 });

@@ -52,7 +52,7 @@ export const encodeClip = (args: string, input?: Uint8Array) => {
   return { name: 'clip.mp4', mimeType: 'video/mp4', buffer };
 };
 
-export const H264 = '-c:v libx264 -preset veryfast -crf 12 -pix_fmt yuv420p';
+export const H264 = '-c:v libx264 -preset veryfast -crf 4 -pix_fmt yuv420p';
 
 /** The chat being scrolled, with B-frames and a single key frame. */
 export const scrollingClip = (options = '') =>
@@ -66,9 +66,9 @@ export const scrollingClip = (options = '') =>
     ),
   );
 
-export const plainClip = (seconds: number, colour = 'gray') =>
+export const plainClip = (seconds: number, yuv = [128, 128, 128]) =>
   encodeClip(
-    `-f lavfi -i color=${colour}:s=64x128:r=1:d=${seconds},format=rgb24,scale=out_color_matrix=bt709 ${H264} -colorspace bt709`,
+    `-f lavfi -i nullsrc=s=64x128:r=1:d=${seconds},format=yuv420p,geq=${yuv.join(':')} ${H264} -colorspace bt709`,
   );
 
 /** Sets the track's matrix by hand, since ffmpeg's option for it differs between versions. */
