@@ -1,4 +1,5 @@
 import { atom } from 'jotai';
+import { applyEdit } from '@/project/applyEdit';
 import type { History } from '@/project/history';
 import { record, redo, undo } from '@/project/history';
 import type { Edit, Project } from '@/project/schema';
@@ -20,7 +21,7 @@ export const openProjectAtom = atom(
 /** Shows an edit without recording it. Each one replaces the last, so a whole drag is one step. */
 export const previewEditAtom = atom(null, (get, set, edit: Edit) => {
   const history = get(historyAtom);
-  if (history) set(draftAtom, edit(history.present));
+  if (history) set(draftAtom, applyEdit(history.present, edit));
 });
 
 const stepAtom = atom(null, (get, set, step: (history: History) => History) => {
@@ -30,7 +31,7 @@ const stepAtom = atom(null, (get, set, step: (history: History) => History) => {
 });
 
 export const applyEditAtom = atom(null, (_get, set, edit: Edit) =>
-  set(stepAtom, (history) => record(history, edit(history.present))),
+  set(stepAtom, (history) => record(history, applyEdit(history.present, edit))),
 );
 
 export const undoAtom = atom(
@@ -43,9 +44,9 @@ export const redoAtom = atom(
   (_get, set) => set(stepAtom, redo),
 );
 
-/** An item, or the seam before it. */
+/** An item, the seam before it, or an annotation. */
 export interface Selection {
-  kind: 'item' | 'seam';
+  kind: 'item' | 'seam' | 'mark';
   id: string;
 }
 

@@ -10,18 +10,24 @@ import { usePalette } from '@/hooks/usePalette';
 import type { Viewport } from '@/hooks/useViewport';
 
 /** Where each handle sits, as shares of the frame. */
-const GRIPS = [
+const EDGES = [
   { name: 'top', x: 0.5, y: 0 },
   { name: 'bottom', x: 0.5, y: 1 },
   { name: 'left', x: 0, y: 0.5 },
   { name: 'right', x: 1, y: 0.5 },
+];
+const CORNERS = [
   { name: 'top-left', x: 0, y: 0 },
   { name: 'top-right', x: 1, y: 0 },
   { name: 'bottom-left', x: 0, y: 1 },
   { name: 'bottom-right', x: 1, y: 1 },
 ];
 
+const GRIPS = { edges: EDGES, corners: CORNERS, all: [...EDGES, ...CORNERS] };
+
 interface Frame {
+  /** In points: holds the handles off the frame, so that a small one can still be grabbed. */
+  outset?: number;
   rect: Rect;
   bounds: Rect;
   viewport: Viewport;
@@ -30,6 +36,7 @@ interface Frame {
 
 const Handle = ({
   grip,
+  outset = 0,
   rect,
   bounds,
   viewport,
@@ -49,11 +56,17 @@ const Handle = ({
       transform: [
         {
           translateX:
-            (rect.x + grip.x * rect.width) * zoom + x - TOUCH_SIZE / 2,
+            (rect.x + grip.x * rect.width) * zoom +
+            x -
+            TOUCH_SIZE / 2 +
+            (2 * grip.x - 1) * outset,
         },
         {
           translateY:
-            (rect.y + grip.y * rect.height) * zoom + y - TOUCH_SIZE / 2,
+            (rect.y + grip.y * rect.height) * zoom +
+            y -
+            TOUCH_SIZE / 2 +
+            (2 * grip.y - 1) * outset,
         },
       ],
     };
@@ -78,21 +91,21 @@ const Handle = ({
   );
 };
 
-/** A rectangle on the stage whose edges, and corners if asked, can be dragged within `bounds`. */
+/** A rectangle on the stage whose edges or corners can be dragged within `bounds`. */
 export const FrameHandles = ({
-  corners,
+  grips,
   ...frame
-}: Frame & { corners: boolean }): ReactElement => {
+}: Frame & { grips: keyof typeof GRIPS }): ReactElement => {
   const palette = usePalette();
-  const { rect } = frame;
+  const { rect, outset = 0 } = frame;
   const { camera } = frame.viewport;
   const outline = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
     return {
-      left: rect.x * zoom + x,
-      top: rect.y * zoom + y,
-      width: rect.width * zoom,
-      height: rect.height * zoom,
+      left: rect.x * zoom + x - outset,
+      top: rect.y * zoom + y - outset,
+      width: rect.width * zoom + 2 * outset,
+      height: rect.height * zoom + 2 * outset,
     };
   });
   return (
@@ -100,7 +113,7 @@ export const FrameHandles = ({
       <Animated.View
         style={[styles.outline, { borderColor: palette.accent }, outline]}
       />
-      {GRIPS.slice(0, corners ? 8 : 4).map((grip) => (
+      {GRIPS[grips].map((grip) => (
         <Handle key={grip.name} grip={grip} {...frame} />
       ))}
     </>

@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import {
   Canvas,
   createPicture,
@@ -10,13 +10,17 @@ import { useEffect } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { GestureType } from 'react-native-gesture-handler';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { useDerivedValue } from 'react-native-reanimated';
 import { Wheel } from '@/components/Wheel';
+import { usePreviewPatches } from '@/hooks/usePreviewPatches';
 import type { PreviewTiles } from '@/hooks/usePreviewTiles';
 import type { Viewport } from '@/hooks/useViewport';
 import { useViewportGestures } from '@/hooks/useViewportGestures';
 import { drawProject } from '@/imaging/drawProject';
 import type { Layout } from '@/project/layoutProject';
+import type { Patches } from '@/project/marks/patchesOf';
+import { patchesOf } from '@/project/marks/patchesOf';
 import type { Project } from '@/project/schema';
 
 /** A project that scrolls and zooms. `children` float over it, placed by the viewport's camera. */
@@ -27,6 +31,8 @@ export const Stage = ({
   tiles: { show, tilesOf },
   gestures = [],
   fingersToScroll = 1,
+  patches,
+  live,
   drawOver,
   children,
 }: {
@@ -37,6 +43,10 @@ export const Stage = ({
   gestures?: GestureType[];
   /** Two, when one finger has another job. */
   fingersToScroll?: 1 | 2;
+  /** When `project` shows a part of another, that one's redactions. */
+  patches?: Patches;
+  /** Drawn on top, and replaced without a render. */
+  live?: SharedValue<SkPicture>;
   /** Aids that are no part of the image, in canvas coordinates. */
   drawOver?: (canvas: SkCanvas) => void;
   children?: ReactNode;
@@ -48,8 +58,19 @@ export const Stage = ({
     [show, layout, sight.rect, scale],
   );
 
+  const drawPatches = usePreviewPatches(
+    patches ?? patchesOf(project),
+    layout,
+    sight.rect,
+  );
+
   const picture = createPicture((canvas) => {
-    drawProject(canvas, project, layout, tilesOf, scale);
+    drawProject(canvas, project, layout, {
+      tilesOf,
+      drawPatches,
+      scale,
+      sight: sight.rect,
+    });
     drawOver?.(canvas);
   });
   const transform = useDerivedValue(() => {
@@ -72,6 +93,7 @@ export const Stage = ({
           <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
             <Group transform={transform}>
               <Picture picture={picture} />
+              {live && <Picture picture={live} />}
             </Group>
           </Canvas>
         </View>

@@ -6,20 +6,26 @@ import { Icon } from '@/components/Icon';
 import type { Tone } from '@/components/Label';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { SPACE } from '@/constants';
+import { RADIUS, SPACE } from '@/constants';
 
 /** An icon over its name, sharing a row equally with others. */
 export const ToolButton = ({
   label,
   icon,
   tone = 'accent',
+  fill,
   ...props
 }: Omit<PressableProps, 'style'> & {
   label: string;
   icon: IconName;
   tone?: Tone;
+  fill?: string;
 }): ReactElement => (
-  <Tappable aria-label={label} style={styles.button} {...props}>
+  <Tappable
+    aria-label={label}
+    style={[styles.button, { backgroundColor: fill }]}
+    {...props}
+  >
     <Icon name={icon} tone={tone} />
     <Label
       kind="caption"
@@ -35,6 +41,7 @@ export const ToolButton = ({
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    borderRadius: RADIUS.md,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACE.xs,

@@ -17,3 +17,10 @@ export interface ShownVideo extends Video {
   /** The frame at `seconds` as a data URI, at most `side` pixels long. It leaves no file. */
   picture: (seconds: number, side: number) => Promise<string>;
 }
+
+/** One line of an annotation's text. */
+export interface Lettering {
+  line: string;
+  size: number;
+  colour: string;
+}

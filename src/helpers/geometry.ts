@@ -60,3 +60,29 @@ export const boundsOf = ({ width, height }: Size): Rect => ({
   width,
   height,
 });
+
+export const centreOf = ({ x, y, width, height }: Rect): Point => ({
+  x: x + width / 2,
+  y: y + height / 2,
+});
+
+/** Edges count as inside. */
+export const contains = (rect: Rect, { x, y }: Point): boolean =>
+  x >= rect.x &&
+  x <= rect.x + rect.width &&
+  y >= rect.y &&
+  y <= rect.y + rect.height;
+
+/** The smallest rectangle around some points. */
+export const boxAround = (points: Point[]): Rect => {
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+};
+
+export const cornersOf = ({ x, y, width, height }: Rect): Point[] => [
+  { x, y },
+  { x: x + width, y: y + height },
+];

@@ -43,7 +43,7 @@ export const useLineUp = (project: Project): LineUp => {
     null,
   );
   const [done, setDone] = useState<{
-    after: Project | undefined;
+    after: Project;
     message: string;
   } | null>(null);
   const current = (): Project | undefined => store.get(historyAtom)?.present;
@@ -81,7 +81,8 @@ export const useLineUp = (project: Project): LineUp => {
       matchedSeams(chosen.cuts) > 0 || chosen.cuts.length < before.items.length;
     if (anyMatch) apply(applyStillsPlan(chosen));
     setFound(null);
-    setDone({ after: current(), message: describeResult(chosen, before) });
+    const after = current() ?? before;
+    setDone({ after, message: describeResult(before, after) });
   };
 
   const lineUp = async (): Promise<void> => {

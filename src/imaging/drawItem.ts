@@ -16,6 +16,18 @@ const pixelsFor = (tile: Tile, area: Rect): Rect => {
   return whole.width > 0 && whole.height > 0 ? whole : exact;
 };
 
+/** Moves the canvas so that the item lies unrotated in the rectangle that is returned. */
+export const turnUpright = (
+  canvas: SkCanvas,
+  { rect, item }: Pick<Placed, 'rect' | 'item'>,
+): Rect => {
+  const upright = boundsOf(rotateSize(rect, item.rotation));
+  canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
+  canvas.rotate(item.rotation, 0, 0);
+  canvas.translate(-upright.width / 2, -upright.height / 2);
+  return upright;
+};
+
 /** Later tiles go over earlier ones. `ground` goes under each, so that clear pixels hide coarser tiles too. */
 export const drawTiles = (
   canvas: SkCanvas,
@@ -23,11 +35,8 @@ export const drawTiles = (
   tiles: Tile[],
   ground?: string,
 ): void => {
-  const upright = boundsOf(rotateSize(rect, item.rotation));
   canvas.save();
-  canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
-  canvas.rotate(item.rotation, 0, 0);
-  canvas.translate(-upright.width / 2, -upright.height / 2);
+  const upright = turnUpright(canvas, { rect, item });
   for (const tile of tiles) {
     const area = intersect(tile.area, source);
     if (!area) continue;

@@ -1,43 +1,43 @@
-// A project is three layers: the backdrop, the items, and the overlay.
-import type { SkCanvas, SkRRect } from '@shopify/react-native-skia';
+// A project is four layers: the backdrop, the items, the marks, and the overlay.
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
 import type { Rect } from '@/helpers/geometry';
-import { grow, onAxis } from '@/helpers/geometry';
+import { boundsOf, grow, intersect } from '@/helpers/geometry';
 import { drawTiles } from '@/imaging/drawItem';
-import { fillRect, withPaint } from '@/imaging/paints';
+import {
+  drawPhoneFrame,
+  FRAME_COLOURS,
+  shellOf,
+} from '@/imaging/drawPhoneFrame';
+import { drawMarks } from '@/imaging/marks/drawMarks';
+import { fillRect, rounded, withPaint } from '@/imaging/paints';
 import type { Tile } from '@/imaging/tiles';
 import type { Layout, Placed } from '@/project/layoutProject';
+import { uncoveredRect } from '@/project/layoutProject';
 import type { Project } from '@/project/schema';
 
 export type { Tile } from '@/imaging/tiles';
 
-/** The part of an item that the next one does not cover. */
-export const uncoveredRect = (
-  { axis, placed }: Layout,
-  index: number,
-): Rect => {
-  const rect = onAxis(placed[index].rect, axis);
-  const next = placed.at(index + 1);
-  const room = next ? onAxis(next.rect, axis).y - rect.y : Infinity;
-  return onAxis({ ...rect, height: Math.min(rect.height, room) }, axis);
-};
+/** A phone's screen has corners of at least this many bezels. */
+const SCREEN_CORNER = 0.8;
+
+export const hasClearCorners = ({
+  cornerRadius,
+  frameStyle,
+}: Project): boolean => cornerRadius > 0 || frameStyle !== 'none';
 
 export const drawBackdrop = (
   canvas: SkCanvas,
   project: Project,
   layout: Layout,
 ): void => {
+  if (project.frameStyle !== 'none')
+    fillRect(canvas, boundsOf(layout), FRAME_COLOURS[project.frameStyle].shell);
   if (project.borderWidth > 0) {
     fillRect(canvas, layout.body, project.borderColor);
   }
   fillRect(canvas, layout.content, project.background);
 };
-
-const rounded = (rect: Rect, radius: number): SkRRect => ({
-  rect,
-  rx: radius,
-  ry: radius,
-});
 
 /**
  * Rounds the corners of what is already drawn. Cutting them once, last, leaves no fringe of the
@@ -46,36 +46,54 @@ const rounded = (rect: Rect, radius: number): SkRRect => ({
 export const drawOverlay = (
   canvas: SkCanvas,
   project: Project,
-  { body, content }: Layout,
+  layout: Layout,
   { scale, flatten }: { scale: number; flatten: boolean },
 ): void => {
-  const { cornerRadius, borderWidth } = project;
-  if (cornerRadius === 0) return;
-  const around = rounded(grow(body, 2 / scale), 0);
+  if (!hasClearCorners(project)) return;
+  const { borderWidth, frameStyle } = project;
+  const { body, content } = layout;
+  const radius = Math.max(project.cornerRadius, SCREEN_CORNER * body.x);
+  const around = rounded(grow(boundsOf(layout), 2 / scale), 0);
   withPaint((paint) => {
-    paint.setAntiAlias(true);
-    if (borderWidth > 0 && cornerRadius > borderWidth) {
-      paint.setColor(Skia.Color(project.borderColor));
-      const inside = rounded(content, cornerRadius - borderWidth);
+    const paintOutside = (inside: typeof around, colour: string): void => {
+      paint.setColor(Skia.Color(colour));
       canvas.drawDRRect(around, inside, paint);
-    }
-    paint.setColor(Skia.Color(project.background));
+    };
+    paint.setAntiAlias(true);
+    if (borderWidth > 0 && radius > borderWidth)
+      paintOutside(rounded(content, radius - borderWidth), project.borderColor);
+    if (frameStyle !== 'none')
+      paintOutside(rounded(body, radius), FRAME_COLOURS[frameStyle].shell);
     if (!flatten) paint.setBlendMode(BlendMode.DstOut);
-    canvas.drawDRRect(around, rounded(body, cornerRadius), paint);
+    paintOutside(
+      frameStyle === 'none' ? rounded(body, radius) : shellOf(layout),
+      project.background,
+    );
   });
+  if (frameStyle !== 'none') drawPhoneFrame(canvas, layout, frameStyle);
 };
 
-/** Draws in canvas coordinates. `scale` is the device pixels for each canvas pixel. */
+export interface Preview {
+  tilesOf: (placed: Placed) => Tile[];
+  /** Draws over an item's tiles. */
+  drawPatches?: (canvas: SkCanvas, placed: Placed) => void;
+  /** Device pixels for each canvas pixel. */
+  scale: number;
+  /** Marks outside this are left out. */
+  sight: Rect;
+}
+
+/** Draws in canvas coordinates, from tiles that are at hand. */
 export const drawProject = (
   canvas: SkCanvas,
   project: Project,
   layout: Layout,
-  tilesOf: (placed: Placed) => Tile[],
-  scale: number,
+  { tilesOf, drawPatches, scale, sight }: Preview,
 ): void => {
   // In a layer, cutting the corners leaves what lies beneath the project alone.
-  if (project.cornerRadius > 0) canvas.saveLayer();
+  if (hasClearCorners(project)) canvas.saveLayer();
   else canvas.save();
+  canvas.clipRect(grow(boundsOf(layout), 1 / scale), ClipOp.Intersect, false);
   drawBackdrop(canvas, project, layout);
   layout.placed.forEach((placed, index) => {
     const tiles = tilesOf(placed);
@@ -83,8 +101,11 @@ export const drawProject = (
     canvas.save();
     canvas.clipRect(uncoveredRect(layout, index), ClipOp.Intersect, false);
     drawTiles(canvas, placed, tiles, project.background);
+    drawPatches?.(canvas, placed);
     canvas.restore();
   });
+  const marked = intersect(layout.body, sight);
+  if (marked) drawMarks(canvas, project.annotations, marked, scale);
   drawOverlay(canvas, project, layout, { scale, flatten: false });
   canvas.restore();
 };

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkRRect } from '@shopify/react-native-skia';
 import { Skia } from '@shopify/react-native-skia';
 import type { Rect } from '@/helpers/geometry';
 
@@ -18,3 +18,9 @@ export const fillRect = (canvas: SkCanvas, rect: Rect, colour: string): void =>
     paint.setColor(Skia.Color(colour));
     canvas.drawRect(rect, paint);
   });
+
+export const rounded = (rect: Rect, radius: number): SkRRect => ({
+  rect,
+  rx: radius,
+  ry: radius,
+});

@@ -3,20 +3,23 @@ import { ClipOp } from '@shopify/react-native-skia';
 import { makeSurface } from '@/device/offThread';
 import { bandsOf } from '@/helpers/bandsOf';
 import type { Rect } from '@/helpers/geometry';
-import { intersect, mapRect, onAxis } from '@/helpers/geometry';
+import { boundsOf, intersect, mapRect, onAxis } from '@/helpers/geometry';
 import type { Job } from '@/helpers/job';
 import { breathe, stopIfCancelled } from '@/helpers/job';
 import { drawTiles } from '@/imaging/drawItem';
 import {
   drawBackdrop,
   drawOverlay,
-  uncoveredRect,
+  hasClearCorners,
 } from '@/imaging/drawProject';
+import { drawMarks } from '@/imaging/marks/drawMarks';
+import { redactedTiles } from '@/imaging/marks/redactedTiles';
 import type { Scene } from '@/imaging/scaleScene';
 import type { Tile } from '@/imaging/tiles';
 import { cutTile, withSource } from '@/imaging/tiles';
 import { rotateSize, unrotateRect } from '@/project/itemGeometry';
 import type { Layout, Placed } from '@/project/layoutProject';
+import { uncoveredRect } from '@/project/layoutProject';
 
 /** The most that is resized and drawn between two chances for the screen. */
 const STEP_PIXELS = 3_000_000;
@@ -71,18 +74,45 @@ const drawPiece = async (
   canvas: SkCanvas,
   source: Tile,
   { placed, rect, slot }: Piece,
+  scene: Scene,
   job: Job,
 ): Promise<void> => {
   const { item, kept } = placed;
+  const patches = scene.patches.get(item.assetPath) ?? [];
   const area = unrotateRect(mapRect(rect, placed.rect, kept), item);
   const size = rotateSize(rect, item.rotation);
   for (const { from, to } of bandsOf(area, size, STEP_PIXELS)) {
     const tile = await cutTile(source, from, to);
-    drawIn(canvas, slot, () => drawTiles(canvas, placed, [tile]));
-    tile.image.dispose();
+    const band = {
+      area: from,
+      size: to,
+      itemScale: placed.scale / scene.scale,
+    };
+    const redone = await redactedTiles(source, patches, band);
+    drawIn(canvas, slot, () => {
+      drawTiles(canvas, placed, [tile]);
+      drawTiles(canvas, placed, redone, scene.project.background);
+    });
+    for (const { image } of [tile, ...redone]) image.dispose();
     stopIfCancelled(job);
     if (to.y + to.height < size.height) await breathe(job);
   }
+};
+
+const drawMarksOf = (
+  canvas: SkCanvas,
+  { project, layout, scale }: Scene,
+  { from }: Slot,
+): void => {
+  const area = intersect(layout.body, from);
+  if (!area) return;
+  canvas.scale(scale, scale);
+  const unscaled = mapRect(
+    area,
+    boundsOf({ width: scale, height: scale }),
+    boundsOf({ width: 1, height: 1 }),
+  );
+  drawMarks(canvas, project.annotations, unscaled, scale);
 };
 
 /**
@@ -90,17 +120,18 @@ const drawPiece = async (
  * `flatten` leaves no clear pixels. The caller disposes the image.
  */
 export const renderRegions = async (
-  { project, layout }: Scene,
+  scene: Scene,
   regions: Rect[],
   { flatten }: { flatten: boolean },
   job: Job,
 ): Promise<SkImage> => {
   stopIfCancelled(job);
+  const { project, layout } = scene;
   const slots = stack(regions, layout);
   const { x, y, width, height } = slots[slots.length - 1].to;
   const surface = makeSurface(
     { width: x + width, height: y + height },
-    flatten || project.cornerRadius === 0,
+    flatten || !hasClearCorners(project),
   );
   try {
     const canvas = surface.getCanvas();
@@ -110,13 +141,19 @@ export const renderRegions = async (
     const groups = piecesByFile(layout, slots);
     for (const [index, pieces] of groups.entries()) {
       await breathe(job);
-      const scale = Math.max(...pieces.map(({ placed }) => placed.scale));
-      await withSource(pieces[0].placed.item, scale, async (source) => {
-        for (const piece of pieces) await drawPiece(canvas, source, piece, job);
+      const { item } = pieces[0].placed;
+      // A reduced copy has already smeared what is hidden into the pixels around it.
+      const scale = scene.patches.has(item.assetPath)
+        ? 1
+        : Math.max(...pieces.map(({ placed }) => placed.scale));
+      await withSource(item, scale, async (source) => {
+        for (const piece of pieces)
+          await drawPiece(canvas, source, piece, scene, job);
       });
       job.onProgress((index + 1) / groups.length);
     }
     for (const slot of slots) {
+      drawIn(canvas, slot, () => drawMarksOf(canvas, scene, slot));
       drawIn(canvas, slot, () =>
         drawOverlay(canvas, project, layout, { scale: 1, flatten }),
       );

@@ -1,10 +1,11 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import { removeStored, writeStored } from '@/device/files';
 import { projectStore } from '@/device/projectStore';
 import { newId } from '@/helpers/newId';
 import { drawThumbnail } from '@/imaging/drawThumbnail';
 import type { DamagedProject } from '@/project/ProjectStore';
-import type { Project } from '@/project/schema';
+import type { Cover, Project } from '@/project/schema';
 
 // Each of these reads a record and writes it back, so they must not interleave.
 const inTurn = pLimit(1);
@@ -43,19 +44,27 @@ const saveWithThumbnail = async (
 export const saveProject = async (project: Project): Promise<Project> =>
   saveWithThumbnail(project, await drawThumbnail(project));
 
+const coversOf = ({ annotations }: Project): Cover[] =>
+  annotations.flatMap(({ covers }) => covers);
+
 /** Saves edits at once. The thumbnail is slower to make, and follows by `refreshThumbnail`. */
 export const saveEdits = (project: Project): Promise<void> =>
-  withStored(project.id, ({ thumbnailPath }) =>
-    projectStore.save({
+  withStored(project.id, async (stored) => {
+    // If the app dies first, no thumbnail is better than one that shows what was just hidden.
+    const safe = isEqual(coversOf(stored), coversOf(project));
+    const thumbnailPath = safe ? stored.thumbnailPath : '';
+    await projectStore.save({
       ...project,
       thumbnailPath,
       updatedAt: new Date().toISOString(),
-    }),
-  );
+    });
+    if (stored.thumbnailPath && !safe) await removeStored(stored.thumbnailPath);
+  });
 
 export const refreshThumbnail = async (project: Project): Promise<void> => {
   const thumbnail = await drawThumbnail(project);
-  await withStored(project.id, (stored) =>
-    saveWithThumbnail(stored, thumbnail),
-  );
+  await withStored(project.id, async (stored) => {
+    if (isEqual(coversOf(stored), coversOf(project)))
+      await saveWithThumbnail(stored, thumbnail);
+  });
 };

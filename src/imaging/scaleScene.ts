@@ -3,12 +3,17 @@ import { boundsOf, mapRect } from '@/helpers/geometry';
 import { roundEdges } from '@/helpers/roundRect';
 import type { Layout } from '@/project/layoutProject';
 import { layoutProject } from '@/project/layoutProject';
+import type { Patches } from '@/project/marks/patchesOf';
+import { patchesOf } from '@/project/marks/patchesOf';
 import type { Project } from '@/project/schema';
 
 /** A project measured in the pixels of an output. */
 export interface Scene {
   project: Project;
   layout: Layout;
+  /** Output pixels for each canvas pixel. Annotations stay in canvas pixels. */
+  scale: number;
+  patches: Patches;
 }
 
 export const scaleSize = ({ width, height }: Size, scale: number): Size => ({
@@ -23,6 +28,8 @@ export const scaleScene = (project: Project, scale: number): Scene => {
   const snap = (rect: Rect): Rect =>
     roundEdges(mapRect(rect, boundsOf(layout), boundsOf(size)));
   return {
+    scale,
+    patches: patchesOf(project),
     project: {
       ...project,
       borderWidth: project.borderWidth * scale,

@@ -70,6 +70,9 @@ export const projectFromCuts = (
   return withCuts(project, project.items, plan);
 };
 
+const isAnnotated = ({ id }: Item, { annotations }: Project): boolean =>
+  annotations.some(({ itemId, hidden }) => itemId === id && !hidden);
+
 /** Lines up a project by a plan that was made from its `uncut` items. */
 export const applyStillsPlan =
   (plan: StillsPlan): Edit =>
@@ -81,7 +84,22 @@ export const applyStillsPlan =
       used.add(source);
       return item;
     });
-    return withCuts(project, items, plan);
+    // Where an unused image lies on the page is not known, so its annotations could not follow.
+    const marked = project.items.filter(
+      (item, index) => !used.has(index) && isAnnotated(item, project),
+    );
+    if (marked.length === 0) return withCuts(project, items, plan);
+    const whole: Cut = {
+      trimStart: 0,
+      trimEnd: 0,
+      overlap: 0,
+      seam: 'doubtful',
+    };
+    return withCuts(project, [...items, ...marked], {
+      axis: plan.axis,
+      cuts: [...plan.cuts, ...marked.map(() => whole)],
+      bars: { ...plan.bars, end: 0 },
+    });
   };
 
 /** Equal for two projects if a match found for `items` in one holds in the other. */

@@ -29,6 +29,9 @@ export const createItem = ({ assetPath, width, height }: Asset): Item => ({
 
 export const withItems = (project: Project, items: Item[]): Project => ({
   ...project,
+  annotations: project.annotations.map((mark) =>
+    mark.projectId === project.id ? mark : { ...mark, projectId: project.id },
+  ),
   items: items.map((item, order) =>
     item.order === order && item.projectId === project.id
       ? item
@@ -59,6 +62,7 @@ export const createProject = (
       updatedAt: now.toISOString(),
       thumbnailPath: '',
       items: [],
+      annotations: [],
       bars: null,
       ...choices,
     },

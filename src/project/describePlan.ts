@@ -35,13 +35,14 @@ export const describeOffer = (
     : { message: 'These images overlap.', action: 'Line up seams' };
 };
 
-export const describeResult = (plan: StillsPlan, before: Project): string => {
-  const matched = matchedSeams(plan.cuts);
-  const dropped = before.items.length - sourcesOf(plan).length;
+export const describeResult = (before: Project, after: Project): string => {
+  const matched = before === after ? 0 : matchedSeams(after.items);
+  const kept = new Set(after.items.map(({ id }) => id));
+  const dropped = before.items.filter(({ id }) => !kept.has(id)).length;
   const sentences = [
     matched > 0 && `Lined up ${countOf(matched, 'seam')}.`,
     dropped > 0 &&
       `Left out ${countOf(dropped, 'image')} that showed nothing new. Undo brings ${dropped === 1 ? 'it' : 'them'} back.`,
   ].filter(Boolean);
-  return sentences.join(' ') || 'No overlap was found, so nothing was changed.';
+  return sentences.join(' ') || 'Nothing more could be lined up.';
 };

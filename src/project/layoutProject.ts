@@ -28,14 +28,19 @@ export interface Layout extends Size {
   placed: Placed[];
 }
 
+/** A phone frame's thickness, as a share of the images' breadth. */
+const BEZEL_SHARE = 0.06;
+
 export const overlapCap = (length: number, otherLength: number): number =>
   Math.floor(LIMITS.overlapShare * Math.min(length, otherLength));
 
 /** The one place where a project becomes rectangles. */
 export const layoutProject = (project: Project): Layout => {
-  const { layout: axis, spacing, borderWidth: margin } = project;
+  const { layout: axis, spacing, borderWidth, frameStyle } = project;
   const keptRects = project.items.map(keptRect);
   const breadth = Math.min(...keptRects.map((kept) => breadthOf(kept, axis)));
+  const bezel = frameStyle === 'none' ? 0 : Math.ceil(BEZEL_SHARE * breadth);
+  const margin = borderWidth + bezel;
 
   let end = margin - spacing;
   let previousLength = 0;
@@ -67,7 +72,18 @@ export const layoutProject = (project: Project): Layout => {
     { x: margin, y: margin, width: breadth, height: end - margin },
     axis,
   );
-  const body = grow(content, project.borderWidth);
+  const body = grow(content, borderWidth);
   const { width, height } = grow(content, margin);
   return { axis, width, height, body, content, placed };
+};
+
+/** The part of an item that the next one does not cover. */
+export const uncoveredRect = (
+  { axis, placed }: Layout,
+  index: number,
+): Rect => {
+  const rect = onAxis(placed[index].rect, axis);
+  const next = placed.at(index + 1);
+  const room = next ? onAxis(next.rect, axis).y - rect.y : Infinity;
+  return onAxis({ ...rect, height: Math.min(rect.height, room) }, axis);
 };

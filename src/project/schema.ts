@@ -34,6 +34,45 @@ const itemSchema = z.object({
   seam: z.enum(['untouched', 'matched', 'doubtful', 'manual']),
 });
 
+const point = z.object({ x: z.number(), y: z.number() });
+const rect = point.extend({ width: z.number(), height: z.number() });
+
+const annotationSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  type: z.enum([
+    'text',
+    'doodle',
+    'arrow',
+    'rect',
+    'circle',
+    'highlight',
+    'redact',
+  ]),
+  geometry: z.object({
+    /** In canvas pixels. */
+    rect,
+    /** A doodle's path, or an arrow's tail and tip, as shares of `rect`. */
+    points: z.array(point),
+    /** Text as it was wrapped. */
+    lines: z.array(z.string()),
+  }),
+  color: colour,
+  /** For text, its size. */
+  strokeWidth: z.number().positive(),
+  text: z.string().nullable(),
+  redactMode: z.enum(['blur', 'pixelate']).nullable(),
+  z: z.int(),
+  /** The item that it moves with. */
+  itemId: z.string(),
+  /** Set while its content is cropped or trimmed away. */
+  hidden: z.boolean(),
+  /** What a redaction hides, in each source's own pixels. One `onBar` does not scroll with the page. */
+  covers: z.array(
+    z.object({ assetPath: z.string(), rect, onBar: z.boolean().optional() }),
+  ),
+});
+
 export const projectSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   id: z.string(),
@@ -51,6 +90,8 @@ export const projectSchema = z.object({
   /** Relative like `assetPath`; empty until the first thumbnail is drawn. */
   thumbnailPath: z.string(),
   items: z.array(itemSchema).min(1).max(LIMITS.maxItems),
+  /** In `z` order. */
+  annotations: z.array(annotationSchema),
   /** The fixed bars found on the first and the last item, in those items' pixels. */
   bars: z
     .object({ start: pixels, end: pixels, dropped: z.boolean() })
@@ -65,6 +106,9 @@ export const settingsSchema = z.object({
 
 export type Project = z.infer<typeof projectSchema>;
 export type Item = z.infer<typeof itemSchema>;
+export type Annotation = z.infer<typeof annotationSchema>;
+export type Cover = Annotation['covers'][number];
+export type RedactMode = NonNullable<Annotation['redactMode']>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type ImageFormat = Settings['defaultFormat'];
 export type Trim = Item['trim'];

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { applyEdit } from '@/project/applyEdit';
 import { createProject } from '@/project/createProject';
 import {
   addItems,
@@ -42,9 +43,9 @@ const onItem = (values, edit) =>
   );
 
 /** Any edit that the Editor can make to the arrangement, for a project of any size. */
-export const editsFrom = (assets) =>
+export const editsFrom = (assets, longest = 1500) =>
   fc.oneof(
-    onItem(fc.tuple(side, whole(0, 900)), ({ id }, [name, pixels]) =>
+    onItem(fc.tuple(side, whole(0, 0.6 * longest)), ({ id }, [name, pixels]) =>
       trimItem(id, { [name]: pixels }),
     ),
     onItem(fc.tuple(share, share, share, share), (item, [x, y, w, h]) => {
@@ -60,7 +61,7 @@ export const editsFrom = (assets) =>
     }),
     {
       weight: 4,
-      arbitrary: onItem(whole(0, 1500), ({ order }, pixels) =>
+      arbitrary: onItem(whole(0, longest), ({ order }, pixels) =>
         order > 0 ? setOverlap(order, pixels) : (same) => same,
       ),
     },
@@ -84,5 +85,4 @@ export const anyEdits = fc.array(editsFrom(anyAsset), {
   size: 'max',
 });
 
-export const edited = (project, edits) =>
-  edits.reduce((last, edit) => edit(last), project);
+export const edited = (project, edits) => edits.reduce(applyEdit, project);

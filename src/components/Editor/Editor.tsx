@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { historyAtom, selectionAtom } from '@/atoms/editor';
 import { Dock } from '@/components/Dock';
 import { EditorNotices } from '@/components/Editor/EditorNotices';
+import type { Tab } from '@/components/Editor/EditorTabs';
 import { EditorTabs } from '@/components/Editor/EditorTabs';
 import type { ItemTool } from '@/components/Editor/ItemPanel';
 import { ItemPanel } from '@/components/Editor/ItemPanel';
@@ -18,9 +19,11 @@ import { Measured } from '@/components/Measured';
 import { useAddToProject } from '@/hooks/useAddToProject';
 import { useLineUp } from '@/hooks/useLineUp';
 import { usePalette } from '@/hooks/usePalette';
+import { usePens } from '@/hooks/usePens';
 import { usePreviewTiles } from '@/hooks/usePreviewTiles';
 import { useSeamControl } from '@/hooks/useSeamControl';
 import { layoutProject } from '@/project/layoutProject';
+import { patchesOf } from '@/project/marks/patchesOf';
 import type { Project } from '@/project/schema';
 
 export const Editor = ({ project }: { project: Project }): ReactElement => {
@@ -38,6 +41,14 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
   const [lastItemId, setLastItemId] = useState<string | null>(null);
   if (item && item.id !== lastItemId) setLastItemId(item.id);
 
+  const mark =
+    project.annotations.find(
+      ({ id, hidden }) => id === selection?.id && !hidden,
+    ) ?? null;
+  const patches = patchesOf(settled);
+  const [tab, setTab] = useState<Tab>('layout');
+  const pens = usePens(layout, tab === 'redact');
+  const marking = (tab === 'annotate' || tab === 'redact') && seam === null;
   const [tool, setTool] = useState<ItemTool>('trim');
   const tiles = usePreviewTiles();
   const lineUp = useLineUp(settled);
@@ -60,6 +71,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
               <ItemStage
                 key={`${item.id} ${item.rotation}`}
                 item={item}
+                patches={patches}
                 tool={tool}
                 window={window}
                 tiles={tiles}
@@ -70,6 +82,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
                 project={project}
                 layout={layout}
                 seam={seam}
+                marking={marking ? { pen: pens.pen, mark } : null}
                 startAt={lastItemId}
                 control={seamControl}
                 window={window}
@@ -81,11 +94,14 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         )}
       </Measured>
       <Dock>
-        <ItemStrip
-          items={settled.items}
-          selectedId={item?.id}
-          onAdd={adding.add}
-        />
+        {!marking && (
+          <ItemStrip
+            patches={patches}
+            items={settled.items}
+            selectedId={item?.id}
+            onAdd={adding.add}
+          />
+        )}
         {item && (
           <ItemPanel
             item={item}
@@ -104,6 +120,10 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         <EditorTabs
           project={item || seam !== null ? settled : project}
           hidden={item !== null || seam !== null}
+          tab={tab}
+          onTab={setTab}
+          mark={mark}
+          pens={pens}
           onLineUp={lineUp.lineUp}
         />
       </Dock>

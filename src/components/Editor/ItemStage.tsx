@@ -14,17 +14,20 @@ import { dimOutside } from '@/imaging/dimOutside';
 import { cropItem, keepRect } from '@/project/edits/reshape';
 import { cropRect, keptRect } from '@/project/itemGeometry';
 import { layoutProject } from '@/project/layoutProject';
+import type { Patches } from '@/project/marks/patchesOf';
 import type { Item } from '@/project/schema';
 import { wholeItemProject } from '@/project/wholeItemProject';
 
 /** One image, whole, with what is cropped or trimmed away dimmed. */
 export const ItemStage = ({
   item,
+  patches,
   tool,
   window,
   tiles,
 }: {
   item: Item;
+  patches: Patches;
   tool: ItemTool;
   window: Size;
   tiles: PreviewTiles;
@@ -54,12 +57,13 @@ export const ItemStage = ({
       layout={layout}
       viewport={viewport}
       tiles={tiles}
+      patches={patches}
       drawOver={(canvas) => dimOutside(canvas, whole, keptRect(item))}
     >
       <FrameHandles
         rect={cropping ? cropRect(item) : keptRect(item)}
         bounds={cropping ? whole : cropRect(item)}
-        corners={cropping}
+        grips={cropping ? 'all' : 'edges'}
         viewport={viewport}
         onChange={change}
       />

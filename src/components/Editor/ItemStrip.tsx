@@ -16,6 +16,7 @@ import { LIMITS, RADIUS, SPACE } from '@/constants';
 import { useEdits } from '@/hooks/useEdits';
 import { usePalette } from '@/hooks/usePalette';
 import { moveItem } from '@/project/edits/arrange';
+import type { Patches } from '@/project/marks/patchesOf';
 import type { Item } from '@/project/schema';
 
 const PITCH = THUMBNAIL_SIZE + SPACE.sm;
@@ -23,10 +24,12 @@ const PITCH = THUMBNAIL_SIZE + SPACE.sm;
 /** The images in order. Tap one to edit it; hold and drag to move it. */
 export const ItemStrip = ({
   items,
+  patches,
   selectedId,
   onAdd,
 }: {
   items: Item[];
+  patches: Patches;
   selectedId: string | undefined;
   onAdd: () => void;
 }): ReactElement => {
@@ -63,6 +66,7 @@ export const ItemStrip = ({
           renderItem={({ item }) => (
             <ItemThumbnail
               item={item}
+              patches={patches.get(item.assetPath)}
               selected={item.id === selectedId}
               loaded={item.order >= first - 2 && item.order <= first + inWindow}
               onPress={() =>

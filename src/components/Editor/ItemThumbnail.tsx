@@ -4,29 +4,74 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
 import { RADIUS, SPACE } from '@/constants';
+import { boundsOf, mapRect } from '@/helpers/geometry';
+import { roundOut } from '@/helpers/roundRect';
 import { usePalette } from '@/hooks/usePalette';
 import { useStoredUri } from '@/hooks/useStoredUri';
+import type { Patch } from '@/project/marks/patchesOf';
 import type { Item } from '@/project/schema';
 
 export const THUMBNAIL_SIZE = 48;
 
-const Picture = ({ item }: { item: Item }): ReactElement => (
-  <Image
-    source={useStoredUri(item.assetPath)}
-    alt=""
-    // The disk cache would keep a copy that outlives the project.
-    cachePolicy="memory"
-    style={[styles.picture, { transform: [{ rotate: `${item.rotation}deg` }] }]}
-  />
-);
+const Picture = ({
+  item,
+  patches = [],
+}: {
+  item: Item;
+  patches?: Patch[];
+}): ReactElement => {
+  const palette = usePalette();
+  const side = Math.min(item.width, item.height);
+  const shown = {
+    x: (item.width - side) / 2,
+    y: (item.height - side) / 2,
+    width: side,
+    height: side,
+  };
+  const square = boundsOf({ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE });
+  return (
+    <View
+      style={[
+        styles.picture,
+        { transform: [{ rotate: `${item.rotation}deg` }] },
+      ]}
+    >
+      {/* The disk cache would keep a copy that outlives the project. */}
+      <Image
+        source={useStoredUri(item.assetPath)}
+        alt=""
+        cachePolicy="memory"
+        style={styles.picture}
+      />
+      {patches.map(({ id, rect }) => {
+        const {
+          x: left,
+          y: top,
+          ...size
+        } = roundOut(mapRect(rect, shown, square));
+        return (
+          <View
+            key={`${id} ${rect.x} ${rect.y} ${rect.height}`}
+            style={[
+              styles.patch,
+              { left, top, ...size, backgroundColor: palette.muted },
+            ]}
+          />
+        );
+      })}
+    </View>
+  );
+};
 
 export const ItemThumbnail = ({
   item,
+  patches,
   selected,
   loaded,
   onPress,
 }: {
   item: Item;
+  patches: Patch[] | undefined;
   selected: boolean;
   loaded: boolean;
   onPress: () => void;
@@ -38,7 +83,7 @@ export const ItemThumbnail = ({
       onPress={onPress}
       style={[styles.thumbnail, { backgroundColor: palette.raised }]}
     >
-      {loaded && <Picture item={item} />}
+      {loaded && <Picture item={item} patches={patches} />}
       <View
         style={[
           styles.edge,
@@ -70,6 +115,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   picture: { flex: 1, pointerEvents: 'none' },
+  patch: { position: 'absolute' },
   edge: {
     position: 'absolute',
     inset: 0,

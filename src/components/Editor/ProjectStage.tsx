@@ -4,12 +4,15 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { draggingAtom, selectionAtom } from '@/atoms/editor';
+import { MarkHandles } from '@/components/Editor/marks/MarkHandles';
+import { NewText } from '@/components/Editor/marks/NewText';
 import { SeamHandle } from '@/components/Editor/SeamHandle';
 import { Stage } from '@/components/Stage';
 import { TOUCH_SIZE } from '@/constants';
 import { toPicture } from '@/helpers/camera';
 import type { Size } from '@/helpers/geometry';
 import { intersect, onAxis } from '@/helpers/geometry';
+import { useMarking } from '@/hooks/useMarking';
 import type { PreviewTiles } from '@/hooks/usePreviewTiles';
 import { useProjectViewport } from '@/hooks/useProjectViewport';
 import type { SeamControl } from '@/hooks/useSeamControl';
@@ -17,7 +20,8 @@ import { useSeamDrag } from '@/hooks/useSeamDrag';
 import type { Viewport } from '@/hooks/useViewport';
 import { drawItem } from '@/imaging/drawItem';
 import type { Layout, Placed } from '@/project/layoutProject';
-import type { Project } from '@/project/schema';
+import type { Pen } from '@/project/marks/sketch';
+import type { Annotation, Project } from '@/project/schema';
 
 /** The seams in sight, thinned out when zoomed so far out that their handles would pile up. */
 const withHandles = (
@@ -43,6 +47,7 @@ export const ProjectStage = ({
   project,
   layout,
   seam,
+  marking,
   startAt,
   control,
   window,
@@ -51,6 +56,8 @@ export const ProjectStage = ({
   project: Project;
   layout: Layout;
   seam: number | null;
+  /** Set while one finger draws: the pen, and the selected annotation. */
+  marking: { pen: Pen; mark: Annotation | null } | null;
   /** The item to open on; otherwise the start. */
   startAt: string | null;
   control: SeamControl;
@@ -68,7 +75,10 @@ export const ProjectStage = ({
     control,
   );
 
+  const pen = useMarking(viewport, project, layout, marking);
+
   const tap = Gesture.Tap()
+    .enabled(!marking)
     .runOnJS(true)
     .maxDistance(8)
     .onEnd((event) => {
@@ -98,21 +108,34 @@ export const ProjectStage = ({
       layout={layout}
       viewport={viewport}
       tiles={tiles}
-      gestures={[seamDrag.enabled(onSeam), tap]}
-      fingersToScroll={onSeam ? 2 : 1}
+      gestures={[seamDrag.enabled(onSeam), tap, ...pen.gestures]}
+      fingersToScroll={onSeam || marking ? 2 : 1}
+      live={pen.live}
       drawOver={showThrough}
     >
-      {withHandles(layout, viewport.sight, seam).map((placed) => (
-        <SeamHandle
-          key={placed.item.id}
-          placed={placed}
-          axis={layout.axis}
-          selected={placed.item.order === seam}
-          movable={movable}
-          viewport={viewport}
-          control={control}
+      {marking?.mark && (
+        <MarkHandles mark={marking.mark} layout={layout} viewport={viewport} />
+      )}
+      {pen.typingAt && marking && (
+        <NewText
+          at={pen.typingAt}
+          pen={marking.pen}
+          room={layout.content}
+          onClose={pen.stopTyping}
         />
-      ))}
+      )}
+      {!marking &&
+        withHandles(layout, viewport.sight, seam).map((placed) => (
+          <SeamHandle
+            key={placed.item.id}
+            placed={placed}
+            axis={layout.axis}
+            selected={placed.item.order === seam}
+            movable={movable}
+            viewport={viewport}
+            control={control}
+          />
+        ))}
     </Stage>
   );
 };

@@ -1,16 +1,11 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
-import { FONT, LIMITS, RADIUS, SPACE, TYPE_SIZE } from '@/constants';
-import { usePalette } from '@/hooks/usePalette';
+import { SheetField } from '@/components/SheetField';
+import { LIMITS } from '@/constants';
 import { projectNameSchema } from '@/project/schema';
-
-// The sheet's own field lifts it above the keyboard, but throws on blur in a browser.
-const Field = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 export const RenameForm = ({
   name,
@@ -21,7 +16,6 @@ export const RenameForm = ({
   busy: boolean;
   onSave: (name: string) => void;
 }): ReactElement => {
-  const palette = usePalette();
   const [typed, setTyped] = useState(name);
   const { data, error } = projectNameSchema.safeParse(typed);
   const save = (): void => {
@@ -29,23 +23,16 @@ export const RenameForm = ({
   };
   return (
     <Box gap="sm">
-      <Field
+      <SheetField
         aria-label="Name"
         placeholder="Name"
-        placeholderTextColor={palette.muted}
         value={typed}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setTyped}
         onSubmitEditing={save}
-        style={[
-          styles.field,
-          {
-            color: palette.text,
-            borderColor: error ? palette.danger : palette.accent,
-          },
-        ]}
+        invalid={Boolean(error)}
       />
       <Label
         kind="caption"
@@ -64,15 +51,3 @@ export const RenameForm = ({
     </Box>
   );
 };
-
-const styles = StyleSheet.create({
-  field: {
-    padding: SPACE.md,
-    borderWidth: 2,
-    borderRadius: RADIUS.md,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    fontFamily: FONT.body,
-    fontSize: TYPE_SIZE.body,
-  },
-});

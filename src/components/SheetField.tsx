@@ -1,0 +1,44 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { FONT, RADIUS, SPACE, TYPE_SIZE } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+
+// The sheet's own field lifts it above the keyboard, but throws on blur in a browser.
+const Field = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
+
+/** The one text field of a sheet. */
+export const SheetField = ({
+  invalid,
+  ...props
+}: Omit<TextInputProps, 'style'> & { invalid?: boolean }): ReactElement => {
+  const palette = usePalette();
+  return (
+    <Field
+      placeholderTextColor={palette.muted}
+      style={[
+        styles.field,
+        props.multiline && styles.lines,
+        {
+          color: palette.text,
+          borderColor: invalid ? palette.danger : palette.accent,
+        },
+      ]}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    padding: SPACE.md,
+    borderWidth: 2,
+    borderRadius: RADIUS.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: FONT.body,
+    fontSize: TYPE_SIZE.body,
+  },
+  lines: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
+});

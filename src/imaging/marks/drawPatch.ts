@@ -1,0 +1,92 @@
+// Blurred or pixelated text can be recovered, so a patch is made of noise and never of what it hides.
+import type { SkCanvas } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ClipOp,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
+import { OUT_OF_MEMORY } from '@/device/outOfMemory';
+import { boundsOf } from '@/helpers/geometry';
+import { roundOut } from '@/helpers/roundRect';
+import type { Tint } from '@/imaging/marks/patchTint';
+import { withPaint } from '@/imaging/paints';
+import type { Patch } from '@/project/marks/patchesOf';
+
+/** In canvas pixels. The blur reaches two cells, so its radius is 40 px, and 20 px at half scale. */
+const CELL = 20;
+/** Past this many a side, the cells grow. */
+const MOST_CELLS = 96;
+/** How far cells go from the tint towards ink. Never nothing, so that a patch is plain to see. */
+const INK = { least: 0.16, most: 0.55 };
+
+/** From 0 to 1, and the same every time, so that equal projects export equal files. */
+const noise = (column: number, row: number): number => {
+  const mixed = Math.imul(
+    Math.imul(column + 1, 0x27d4eb2d) ^ Math.imul(row + 1, 0x165667b1),
+    0x2c1b3c6d,
+  );
+  return (Math.imul(mixed ^ (mixed >>> 15), 0x297a2d39) >>> 24) / 255;
+};
+
+/** Draws in the source's coordinates; `itemScale` is the canvas pixels for each of those. */
+export const drawPatch = (
+  canvas: SkCanvas,
+  patch: Patch,
+  tint: Tint,
+  itemScale: number,
+): void => {
+  const rect = roundOut(patch.rect);
+  const cell = Math.max(
+    CELL / itemScale,
+    rect.width / MOST_CELLS,
+    rect.height / MOST_CELLS,
+  );
+  const width = Math.max(1, Math.ceil(rect.width / cell));
+  const height = Math.max(1, Math.ceil(rect.height / cell));
+  const ink = tint[1] > 110 ? 0 : 255;
+  const bytes = new Uint8Array(4 * width * height).fill(255);
+  for (let at = 0; at < width * height; at++) {
+    const share =
+      INK.least +
+      (INK.most - INK.least) * noise(at % width, Math.floor(at / width));
+    bytes.set(
+      tint.map((channel) => channel + (ink - channel) * share),
+      4 * at,
+    );
+  }
+  const cells = Skia.Image.MakeImage(
+    {
+      width,
+      height,
+      alphaType: AlphaType.Opaque,
+      colorType: ColorType.RGBA_8888,
+    },
+    Skia.Data.fromBytes(bytes),
+    4 * width,
+  );
+  if (!cells) throw new Error(OUT_OF_MEMORY);
+
+  const from = boundsOf({ width, height });
+  const to = { ...rect, width: width * cell, height: height * cell };
+  canvas.save();
+  canvas.clipRect(rect, ClipOp.Intersect, false);
+  withPaint((paint) => {
+    // A cubic B-spline is a close match for a Gaussian blur, at a fraction of the cost.
+    if (patch.mode === 'blur')
+      canvas.drawImageRectCubic(cells, from, to, 1, 0, paint);
+    else
+      canvas.drawImageRectOptions(
+        cells,
+        from,
+        to,
+        FilterMode.Nearest,
+        MipmapMode.None,
+        paint,
+      );
+  });
+  canvas.restore();
+  cells.dispose();
+};

@@ -1,0 +1,55 @@
+import { makeSurface, resample } from '@/device/offThread';
+import type { Rect, Size } from '@/helpers/geometry';
+import { boundsOf, grow, intersect, mapRect } from '@/helpers/geometry';
+import { roundOut } from '@/helpers/roundRect';
+import { drawPatch } from '@/imaging/marks/drawPatch';
+import { patchTint } from '@/imaging/marks/patchTint';
+import { withPaint } from '@/imaging/paints';
+import type { Tile } from '@/imaging/tiles';
+import type { Patch } from '@/project/marks/patchesOf';
+
+/** In output pixels: further than any resizing filter here carries a source pixel. */
+const BLEED = 3;
+
+/**
+ * Tiles to lay over `area` of a full-size source, once that is resized to `size`. They redo every
+ * output pixel that a hidden one could have reached, with the patches laid on before resizing.
+ */
+export const redactedTiles = async (
+  source: Tile,
+  patches: Patch[],
+  { area, size, itemScale }: { area: Rect; size: Size; itemScale: number },
+): Promise<Tile[]> => {
+  const output = boundsOf(size);
+  const tiles: Tile[] = [];
+  for (const { rect } of patches) {
+    const reached = intersect(
+      roundOut(grow(mapRect(roundOut(rect), area, output), BLEED)),
+      output,
+    );
+    if (!reached) continue;
+    const part = mapRect(reached, output, area);
+    const whole = roundOut(part);
+    const surface = makeSurface(whole, false);
+    const canvas = surface.getCanvas();
+    canvas.translate(-whole.x, -whole.y);
+    withPaint((paint) => {
+      if (source.colorFilter) paint.setColorFilter(source.colorFilter);
+      canvas.drawImage(source.image, 0, 0, paint);
+    });
+    for (const patch of patches.filter((other) =>
+      intersect(roundOut(other.rect), whole),
+    )) {
+      drawPatch(canvas, patch, patchTint(source, patch.id, patches), itemScale);
+    }
+    const patched = surface.makeImageSnapshot();
+    surface.dispose();
+    const image = await resample(
+      patched,
+      { ...part, x: part.x - whole.x, y: part.y - whole.y },
+      reached,
+    ).finally(() => patched.dispose());
+    tiles.push({ image, area: part, colorFilter: null });
+  }
+  return tiles;
+};

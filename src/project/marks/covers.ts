@@ -1,0 +1,125 @@
+// A redaction hides rectangles of the sources, its covers, and not a place on the canvas.
+import type { Rect } from '@/helpers/geometry';
+import {
+  boundsOf,
+  centreOf,
+  contains,
+  cornersOf,
+  grow,
+  intersect,
+  onAxis,
+} from '@/helpers/geometry';
+import { cropRect, rotateRect } from '@/project/itemGeometry';
+import type { Placed } from '@/project/layoutProject';
+import { layoutProject, uncoveredRect } from '@/project/layoutProject';
+import { runAround, toCanvas, toSource } from '@/project/marks/placement';
+import type { Cover, Project } from '@/project/schema';
+
+/** Says whether the seam before `later` carries a cover of `holder` across. */
+type Link = (later: Placed, cover: Cover, holder: Placed) => boolean;
+
+/** Less than this is the error of mapping a rectangle there and back. */
+const SAME = 0.01;
+
+/** The items with their overlaps in force, which is how they relate even while there is spacing. */
+export const joined = (project: Project): Placed[] =>
+  layoutProject({ ...project, spacing: 0 }).placed;
+
+const add = (covers: Cover[], cover: Cover): void => {
+  const known = ({ assetPath, rect }: Cover): boolean =>
+    assetPath === cover.assetPath &&
+    cornersOf(cover.rect).every((corner) => contains(grow(rect, SAME), corner));
+  if (!covers.some(known)) covers.push(cover);
+};
+
+const usersOf = ({ assetPath }: Cover, placed: Placed[]): Placed[] =>
+  placed.filter(({ item }) => item.assetPath === assetPath);
+
+/** Adds the copies of each cover's content that linked neighbours hold, shown or not. */
+export const spread = (
+  covers: Cover[],
+  placed: Placed[],
+  linked: Link,
+): Cover[] => {
+  const all = [...covers];
+  for (const cover of covers.filter(({ onBar }) => !onBar)) {
+    for (const holder of usersOf(cover, placed)) {
+      const onCanvas = toCanvas(cover.rect, holder);
+      for (const other of runAround(placed, holder.item.order, (later) =>
+        linked(later, cover, holder),
+      )) {
+        const rect = toSource(onCanvas, other);
+        if (intersect(rect, boundsOf(other.item)))
+          add(all, { assetPath: other.item.assetPath, rect });
+      }
+    }
+  }
+  return all;
+};
+
+/** A match proves that trimmed rows repeat. By hand, what was trimmed off is more likely a bar. */
+export const carries: Link = ({ item }, cover, holder) =>
+  item.seam === 'matched' ||
+  ((item.seam === 'manual' || item.overlapWithPrev > 0) &&
+    intersect(cover.rect, holder.source) !== null);
+
+const liesOnBar = (
+  cover: Cover,
+  { item }: Placed,
+  { bars, layout }: Project,
+): boolean => {
+  if (!bars) return false;
+  const { y: top, height } = onAxis(cropRect(item), layout);
+  const { y } = centreOf(
+    onAxis(rotateRect(cover.rect, item, item.rotation), layout),
+  );
+  return y < top + bars.start || y > top + height - bars.end;
+};
+
+/**
+ * A fixed bar does not scroll: its copies are at the same place in the other screens, and what
+ * scrolls past beneath it is no copy. `fresh` are covers not yet known to lie on the page.
+ */
+export const withBarCopies = (
+  fresh: Cover[],
+  project: Project,
+  placed: Placed[],
+): Cover[] => {
+  const all: Cover[] = [];
+  for (const cover of fresh) {
+    // Rows that a middle screen shows are page, even where other screens have a bar.
+    const holder = usersOf(cover, placed).find((user) => {
+      const atEnd =
+        user.item.order === 0 || user.item.order === placed.length - 1;
+      return (
+        liesOnBar(cover, user, project) &&
+        (atEnd || !intersect(cover.rect, user.source))
+      );
+    });
+    add(all, holder ? { ...cover, onBar: true } : cover);
+    if (!holder) continue;
+    for (const { item, source } of placed) {
+      const alike =
+        item.width === holder.item.width && item.height === holder.item.height;
+      if (alike && !intersect(cover.rect, source))
+        add(all, { ...cover, assetPath: item.assetPath, onBar: true });
+    }
+  }
+  return all;
+};
+
+/** What hides `rect` of the canvas, in every source that may hold the same content. */
+export const coversFor = (rect: Rect, project: Project): Cover[] => {
+  const layout = layoutProject(project);
+  const seen = layout.placed
+    .filter((_, index) => intersect(uncoveredRect(layout, index), rect))
+    .map((placed) => ({
+      assetPath: placed.item.assetPath,
+      rect: toSource(rect, placed),
+    }));
+  const placed = joined(project);
+  // Screenshots may be joined by trims alone, which leaves no record on the seam.
+  const abuts: Link = (later, cover, holder) =>
+    project.spacing === 0 || carries(later, cover, holder);
+  return spread(withBarCopies(seen, project, placed), placed, abuts);
+};
