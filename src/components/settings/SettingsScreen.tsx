@@ -55,7 +55,7 @@ export const SettingsScreen = (): ReactElement => {
       </Section>
       <Section
         title="New from photos"
-        hint="The gap between images. Seams can overlap only while it is 0."
+        hint="The gap between images. Any gap turns seam overlap off."
       >
         <Slider
           label="Spacing"
