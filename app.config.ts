@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 
 const TEAL = '#1c4b4f';
@@ -12,6 +16,7 @@ const BLOCKED = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'ACCESS_MEDIA_LOCATION',
+  'ACCESS_WIFI_STATE',
   'READ_MEDIA_AUDIO',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
@@ -28,12 +33,23 @@ const withRoomForProjects = (config: ExpoConfig): ExpoConfig =>
     return gradle;
   });
 
+/** Android's WebView would send Google usage figures, and check each address with it. */
+const withQuietWebView = (config: ExpoConfig): ExpoConfig =>
+  withAndroidManifest(config, (manifest) => {
+    const { addMetaDataItemToMainApplication: add, getMainApplicationOrThrow } =
+      AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(manifest.modResults);
+    add(application, 'android.webkit.WebView.MetricsOptOut', 'true');
+    add(application, 'android.webkit.WebView.EnableSafeBrowsing', 'false');
+    return manifest;
+  });
+
 export default (): ExpoConfig => {
   // A development build installs beside the released app, with its own projects.
   const development = process.env.APP_VARIANT === 'development';
   const id = `app.longimagestitcher${development ? '.dev' : ''}`;
 
-  return withRoomForProjects({
+  const config = withRoomForProjects({
     name: `Long Image Stitcher${development ? ' Dev' : ''}`,
     slug: 'long-image-stitcher',
     scheme: development ? 'longimage-dev' : 'longimage',
@@ -95,4 +111,5 @@ export default (): ExpoConfig => {
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
   });
+  return withQuietWebView(config);
 };

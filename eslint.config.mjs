@@ -19,7 +19,7 @@ const LAYERS = [
 
 const CAPABILITIES = {
   regex:
-    '^(expo-(image-picker|image-manipulator|media-library|file-system|sharing|video|video-thumbnails|clipboard|haptics|keep-awake|text-extractor)|react-native-(share|compressor|view-shot)|@react-native-async-storage|mediabunny|tesseract\\.js|node:.*)(/|$)',
+    '^(expo-(image-picker|image-manipulator|media-library|file-system|sharing|video|video-thumbnails|clipboard|haptics|network|keep-awake|text-extractor)|react-native-(share|compressor|view-shot)|@react-native-async-storage|mediabunny|tesseract\\.js|node:.*)(/|$)',
   message: 'Only src/device touches the device.',
 };
 

@@ -41,7 +41,9 @@ const project = (platform) => {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-      '^(expo-(?:image-picker|image-manipulator|media-library|sharing|video|video-thumbnails)|react-native-share)$':
+      '^(expo-network|react-native-(?:view-shot|webview))$':
+        '<rootDir>/tests/phone/doubles/$1',
+      '^(expo-(?:image-picker|image-manipulator|media-library|sharing|video|video-thumbnails)|react-native-compressor|react-native-share)$':
         '<rootDir>/tests/phone/doubles/$1',
     },
     setupFiles: [...preset.setupFiles, '@shopify/react-native-skia/jestSetup'],

@@ -2,6 +2,7 @@ export const LIMITS = {
   minPhotos: 2,
   maxPhotos: 50,
   maxItems: 200,
+  webShots: 40,
   nameLength: 60,
   spacing: 100,
   borderWidth: 40,
@@ -18,6 +19,10 @@ export const LIMITS = {
   videoSeconds: 600,
   minInterval: 0.5,
   maxInterval: 5,
+  minPieces: 2,
+  maxPieces: 20,
+  /** Between a guide and its neighbours. */
+  guideGap: 50,
 } as const;
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;

@@ -65,6 +65,17 @@ describe('Android', () => {
     (name) => expect(permissions(true)).toContain(name),
   );
 
+  test("turns off the WebView's metrics and safe browsing", () => {
+    const entries = manifest.application[0]['meta-data'].map(({ $ }) => [
+      $['android:name'],
+      $['android:value'],
+    ]);
+    expect(Object.fromEntries(entries)).toMatchObject({
+      'android.webkit.WebView.MetricsOptOut': 'true',
+      'android.webkit.WebView.EnableSafeBrowsing': 'false',
+    });
+  });
+
   test('keeps images out of backups, and has room for projects', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
     expect(android.gradleProperties).toContainEqual({

@@ -2,6 +2,8 @@ import { useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 import { loadSettingsAtom } from '@/atoms/settings';
 import { clearCache } from '@/device/files';
+import { keepImagesOutOfBackups } from '@/device/imageExtras';
+import { forgetBrowsing } from '@/device/forgetBrowsing';
 import { strayCandidates } from '@/device/strayCandidates';
 import { removeUnused } from '@/imaging/removeUnused';
 
@@ -11,6 +13,8 @@ let tidying: Promise<unknown> | undefined;
 const tidyOnce = (): Promise<unknown> =>
   (tidying ??= Promise.allSettled([
     clearCache(),
+    forgetBrowsing(),
+    keepImagesOutOfBackups(),
     // Screens wait for the listing alone, so that nothing they write is on it.
     strayCandidates().then((paths) => {
       removeUnused(paths).catch(() => undefined);

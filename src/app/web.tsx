@@ -1,0 +1,3 @@
+import { WebScreen } from '@/components/Web/WebScreen';
+
+export default WebScreen;
