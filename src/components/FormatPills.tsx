@@ -1,17 +1,20 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { canEncodeHeicAtom } from '@/atoms/heic';
 import { Pills } from '@/components/Pills';
 import { FORMATS } from '@/imaging/formats';
 import type { ImageFormat } from '@/project/schema';
 import { settingsSchema } from '@/project/schema';
 
-const CHOICES = settingsSchema.shape.defaultFormat.options.map((value) => ({
-  value,
-  label: FORMATS[value].label,
-  // The app has no HEIC encoder.
-  disabled: value === 'heic',
-}));
-
 export const FormatPills = (props: {
   value: ImageFormat;
   onChange: (value: ImageFormat) => void;
-}): ReactElement => <Pills label="Format" choices={CHOICES} {...props} />;
+}): ReactElement => {
+  const canEncodeHeic = useAtomValue(canEncodeHeicAtom);
+  const choices = settingsSchema.shape.defaultFormat.options.map((value) => ({
+    value,
+    label: FORMATS[value].label,
+    disabled: value === 'heic' && !canEncodeHeic,
+  }));
+  return <Pills label="Format" choices={choices} {...props} />;
+};

@@ -1,5 +1,12 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -60,6 +67,14 @@ export const writeTemp = async (
   await write(path, bytes);
   return path;
 };
+
+export const copyToTemp = async (
+  fileName: string,
+  uri: string,
+): Promise<string> => writeTemp(fileName, await readUri(uri));
+
+export const bytesAt = async (uri: string): Promise<number> =>
+  (await stat(pathOf(uri))).size;
 
 /** Only what `writeTemp` made is removed, never a user's own file. */
 export const removeTemp = async (uri: string): Promise<void> => {

@@ -14,16 +14,23 @@ const CACHE_FOLDERS = [
   'VideoThumbnails',
 ];
 
+/** The video compressor writes these at the top of the cache on Android. */
+const LOOSE_VIDEO = /^[0-9a-f-]{36}(-streamable)?\.mp4$/;
+
 // Never kept, since iOS moves the app's container on an update.
-const pool = (): Directory => new Directory(Paths.document, 'images');
+export const pool = (): Directory => new Directory(Paths.document, 'images');
 
 const discard = (entry: File | Directory): void => {
   if (entry.exists) entry.delete();
 };
 
-const write = (folder: Directory, name: string, bytes: Uint8Array): File => {
-  if (Paths.availableDiskSpace < bytes.length + MARGIN_BYTES)
+export const needRoomFor = (bytes: number): void => {
+  if (Paths.availableDiskSpace < bytes + MARGIN_BYTES)
     throw new NotEnoughSpace();
+};
+
+const write = (folder: Directory, name: string, bytes: Uint8Array): File => {
+  needRoomFor(bytes.length);
   const file = new File(folder, name);
   try {
     folder.create({ intermediates: true, idempotent: true });
@@ -70,6 +77,28 @@ export const writeTemp = async (
 ): Promise<string> =>
   write(new Directory(Paths.cache, TEMP, newId()), fileName, bytes).uri;
 
+/** Like `writeTemp`, for a file that may be too big to read. */
+export const copyToTemp = async (
+  fileName: string,
+  uri: string,
+): Promise<string> => {
+  const source = new File(uri);
+  needRoomFor(source.size);
+  const folder = new Directory(Paths.cache, TEMP, newId());
+  const copy = new File(folder, fileName);
+  try {
+    folder.create({ intermediates: true });
+    await source.copy(copy);
+  } catch (error) {
+    discard(folder);
+    rethrowWriteError(error);
+  }
+  return copy.uri;
+};
+
+export const bytesAt = async (uri: string): Promise<number> =>
+  new File(uri).size;
+
 /** Removes a file in the cache, such as a picker's copy. Any other file is left alone. */
 export const removeTemp = async (uri: string): Promise<void> => {
   if (!uri.startsWith(Paths.cache.uri)) return;
@@ -78,6 +107,13 @@ export const removeTemp = async (uri: string): Promise<void> => {
   discard(folder.parentDirectory.name === TEMP ? folder : file);
 };
 
+export const removeLooseVideos = (): void =>
+  Paths.cache
+    .list()
+    .filter(({ name }) => LOOSE_VIDEO.test(name))
+    .forEach(discard);
+
 export const clearCache = async (): Promise<void> => {
+  removeLooseVideos();
   for (const name of CACHE_FOLDERS) discard(new Directory(Paths.cache, name));
 };

@@ -33,6 +33,12 @@ export const removeStored = (path: string): Promise<void> => {
 
 export const listStored = (): Promise<string[]> => keys<string>(pool);
 
+export const blobAt = async (uri: string): Promise<Blob> =>
+  (await fetch(uri)).blob();
+
+export const bytesAt = async (uri: string): Promise<number> =>
+  (await blobAt(uri)).size;
+
 export const readUri = async (uri: string): Promise<Uint8Array> =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
@@ -43,6 +49,15 @@ export const writeTemp = async (
   const uri = uriOf(fileName, bytes);
   tempNames.set(uri, fileName);
   return uri;
+};
+
+export const copyToTemp = async (
+  fileName: string,
+  uri: string,
+): Promise<string> => {
+  const copy = URL.createObjectURL(new File([await blobAt(uri)], fileName));
+  tempNames.set(copy, fileName);
+  return copy;
 };
 
 /** A blob's address says nothing of its name. */

@@ -17,9 +17,11 @@ import { rotateSize } from '@/project/itemGeometry';
 import { LOOK_BACK_SECONDS } from '@/stitch/types';
 
 /** Containers that hold their own frames. A playlist could name any other address. */
-const FORMATS = [MP4, QTFF, MATROSKA, WEBM];
+export const CONTAINERS = [MP4, QTFF, MATROSKA, WEBM];
 
-const refuseIfUndecodable = async (track: InputVideoTrack): Promise<void> => {
+export const refuseIfUndecodable = async (
+  track: InputVideoTrack,
+): Promise<void> => {
   if (await track.canDecode()) return;
   const format = (await track.getCodec())?.toUpperCase() ?? 'a format';
   throw new UnreadableVideo(
@@ -73,7 +75,7 @@ const openInput = async (input: Input): Promise<ShownVideo> => {
 /** Opens a video with the browser's own decoders. The file is read a piece at a time. */
 export const openVideo = async (uri: string): Promise<ShownVideo> => {
   const source = new BlobSource(await (await fetch(uri)).blob());
-  const input = new Input({ source, formats: FORMATS });
+  const input = new Input({ source, formats: CONTAINERS });
   return openInput(input).catch((error: unknown) => {
     input.dispose();
     return refuseAsDamaged(error);

@@ -11,13 +11,16 @@ export interface Source {
   colorFilter: SkColorFilter | null;
 }
 
-/** The smallest stored copy with at least `scale` of the source's pixels a side. The caller disposes. */
-export const decodeSource = async (
-  asset: Asset,
-  scale: number,
-): Promise<Source> => {
-  const bytes = await readStored(sufficientCopy(asset, scale).assetPath);
+/** Opens bytes that Skia can draw. The caller disposes. */
+export const openSource = (bytes: Uint8Array): Source => {
   // CanvasKit's surfaces are sRGB; native Skia's have no colour space.
   const managed = 'CanvasKit' in globalThis;
   return { image: openImage(bytes), colorFilter: srgbFilter(bytes, managed) };
 };
+
+/** The smallest stored copy with at least `scale` of the source's pixels a side. The caller disposes. */
+export const decodeSource = async (
+  asset: Asset,
+  scale: number,
+): Promise<Source> =>
+  openSource(await readStored(sufficientCopy(asset, scale).assetPath));

@@ -14,7 +14,7 @@ export interface Imported {
   failures: string[];
 }
 
-const read = (uri: string): Promise<Uint8Array> =>
+export const readPicked = (uri: string): Promise<Uint8Array> =>
   readUri(uri).catch(() => {
     throw new Error("The file is missing or can't be read.");
   });
@@ -32,7 +32,7 @@ export const importImages = async (
   try {
     for (const [index, { uri, name }] of files.entries()) {
       try {
-        assets.push(await storeImage(await read(uri)));
+        assets.push(await storeImage(await readPicked(uri)));
       } catch (error) {
         if (error instanceof NotEnoughSpace) throw error;
         failures.push(`${name}: ${messageOf(error)}`);

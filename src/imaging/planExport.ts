@@ -36,7 +36,8 @@ export const longestPart = (layout: Layout, format: ImageFormat): number =>
     Math.floor(LIMITS.outputPixels / breadthOf(layout, layout.axis)),
   );
 
-const largestScale = (size: Size, format: ImageFormat): number => {
+/** The largest scale, up to 1, at which `size` keeps to the output limits. */
+export const largestScale = (size: Size, format: ImageFormat): number => {
   const long = Math.max(size.width, size.height);
   const byArea = Math.sqrt(LIMITS.outputPixels / (size.width * size.height));
   // Rounding the short side up can cross the limit, so step down a pixel at a time.

@@ -19,7 +19,12 @@ import type { Asset } from '@/project/schema';
 const CONVERTED_QUALITY = 0.97;
 const COPY_QUALITY = 0.92;
 
-const check = (bytes: Uint8Array): { header: Header; cleaned: Uint8Array } => {
+interface Checked {
+  header: Header;
+  cleaned: Uint8Array;
+}
+
+const check = (bytes: Uint8Array): Checked => {
   const header = readHeader(bytes);
   if (header.width * header.height > LIMITS.inputPixels)
     throw new Error(
@@ -76,12 +81,17 @@ const storeCopies = async (asset: Asset, bytes: Uint8Array): Promise<void> => {
     await writeStored(copies[index].assetPath, check(result).cleaned);
 };
 
-/** Adds an encoded image to the app's storage, without encoding it again if Skia can read it. */
-export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
+/** Checks an image, and gives it without its location. It is encoded again only if Skia can't read it. */
+export const makeDrawable = async (bytes: Uint8Array): Promise<Checked> => {
   const given = check(bytes);
-  const { header, cleaned } = given.header.drawable
+  return given.header.drawable
     ? given
     : check(await convert(bytes, given.header));
+};
+
+/** Adds an encoded image to the app's storage. */
+export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
+  const { header, cleaned } = await makeDrawable(bytes);
   // Skia's own idea of the upright size, since Skia will draw it.
   const image = openImage(cleaned);
   const asset = {

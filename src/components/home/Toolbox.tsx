@@ -3,18 +3,21 @@ import type { ReactElement } from 'react';
 import { Box } from '@/components/Box';
 import { Tile } from '@/components/home/Tile';
 import { Label } from '@/components/Label';
+import type { ToolName } from '@/components/Tool/tools';
 import { TOOLS } from '@/components/Tool/tools';
+
+const NAMES = Object.keys(TOOLS) as ToolName[];
 
 export const Toolbox = (): ReactElement => (
   <Box gap="sm" pad="md">
     <Label kind="title">Toolbox</Label>
     <Box row wrap gap="sm">
-      {Object.entries(TOOLS).map(([name, tool]) => (
+      {NAMES.map((name) => (
         <Tile
           key={name}
           quiet
           onPress={() => router.push(`/tools/${name}`)}
-          {...tool}
+          {...TOOLS[name]}
         />
       ))}
     </Box>

@@ -11,6 +11,8 @@ export interface Header extends Size {
   format: 'png' | 'jpeg' | 'webp' | 'gif' | 'bmp' | 'tiff' | 'heic' | 'avif';
   /** Whether Skia decodes it, and upright. If not, the system's codecs convert it on import. */
   drawable: boolean;
+  /** Only for WebP, which can be either. */
+  lossless?: boolean;
   /** The same image without its location and other notes, or null if the file is cut short. */
   cleaned: () => Uint8Array | null;
   colours?: () => ColourTag | null;

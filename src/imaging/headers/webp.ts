@@ -36,6 +36,7 @@ export const readWebp = (bytes: Uint8Array): Header => {
   return {
     format: 'webp',
     ...sizeOf(bytes),
+    lossless: dataOf('VP8L') !== undefined,
     // Cleaning blanks the orientation with the rest of the EXIF.
     drawable: orientationOf(dataOf('EXIF')) === 1,
     cleaned: () => {

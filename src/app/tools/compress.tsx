@@ -1,0 +1,3 @@
+import { CompressScreen } from '@/components/Copies/CompressScreen';
+
+export default CompressScreen;

@@ -1,0 +1,3 @@
+import { ConvertScreen } from '@/components/Copies/ConvertScreen';
+
+export default ConvertScreen;

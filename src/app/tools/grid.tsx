@@ -1,0 +1,3 @@
+import { GridScreen } from '@/components/Split/GridScreen';
+
+export default GridScreen;

@@ -1,0 +1,3 @@
+import { SplitScreen } from '@/components/Split/SplitScreen';
+
+export default SplitScreen;

@@ -1,0 +1,49 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { settingsAtom } from '@/atoms/settings';
+import { BatchTool } from '@/components/Copies/BatchTool';
+import { FormatPills } from '@/components/FormatPills';
+import { useBatch } from '@/hooks/useBatch';
+import type { ImageFormat } from '@/project/schema';
+import { convertTo } from '@/toolbox/copyPhoto';
+
+const HINTS: Record<ImageFormat, string> = {
+  jpeg: 'Opens anywhere. Transparency becomes white.',
+  png: 'Loses nothing and keeps transparency, in a bigger file.',
+  heic: 'Small files. Transparency becomes white.',
+  webp: 'Small files that keep transparency.',
+};
+
+export const ConvertScreen = (): ReactElement => {
+  const batch = useBatch();
+  const { defaultQuality: quality } = useAtomValue(settingsAtom);
+  const [format, setFormat] = useState<ImageFormat>('jpeg');
+  return (
+    <BatchTool
+      tool="convert"
+      batch={batch}
+      intro={{
+        title: 'Change the format',
+        message:
+          'Save copies in another format, without their location. Your originals stay as they are.',
+      }}
+      option={{ label: 'Convert to', hint: HINTS[format] }}
+      working="Converting"
+      onRun={() =>
+        batch.run({
+          copier: convertTo({ format, quality }),
+          onlySmaller: false,
+        })
+      }
+    >
+      <FormatPills
+        value={format}
+        onChange={(chosen) => {
+          if (chosen !== format) batch.reset();
+          setFormat(chosen);
+        }}
+      />
+    </BatchTool>
+  );
+};

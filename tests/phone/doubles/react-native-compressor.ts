@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { File, Paths } from 'expo-file-system';
+import { fileAt } from './phone';
+
+const cancelled = new Set<string>();
+let calls = 0;
+
+const transcode = (bytes: Uint8Array, args: string) => {
+  const folder = mkdtempSync(join(tmpdir(), 'compressor-'));
+  const [input, output] = [join(folder, 'in'), join(folder, 'out.mp4')];
+  try {
+    writeFileSync(input, bytes);
+    execFileSync('ffmpeg', [
+      '-v',
+      'quiet',
+      '-i',
+      input,
+      ...args.split(' '),
+      output,
+    ]);
+    return new Uint8Array(readFileSync(output));
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+};
+
+/**
+ * As the library's source has it: 640 px unless told, turned upright, and the location carried
+ * over. Android drops sound above 64 kHz, and leaves its file behind when cancelled.
+ */
+export const Video = {
+  cancelCompression: (id: string) => cancelled.add(id),
+  compress: async (uri: string, options, onProgress) => {
+    const { maxSize = 640, bitrate, compressionMethod = 'auto' } = options;
+    const id = `00000000-0000-4000-8000-${String(++calls).padStart(12, '0')}`;
+    const android = process.env.EXPO_OS === 'android';
+    options.getCancellationId?.(id);
+    const { buffer } = fileAt(uri);
+    const rate = execFileSync(
+      'ffprobe',
+      '-v quiet -select_streams a -show_entries stream=sample_rate -of csv=p=0 -'.split(
+        ' ',
+      ),
+      { input: buffer },
+    );
+    const output = new File(Paths.cache, `${id}.mp4`);
+    output.write(
+      transcode(
+        buffer,
+        [
+          `-vf scale=min(iw\\,${maxSize}):min(ih\\,${maxSize}):force_original_aspect_ratio=decrease:force_divisible_by=2`,
+          `-c:v libx264 -preset veryfast -b:v ${compressionMethod === 'manual' ? bitrate : 900_000}`,
+          android && Number(rate) > 64_000 ? '-an' : '-c:a copy',
+        ].join(' '),
+      ),
+    );
+    for (const share of [0.3, 0.6, 1]) {
+      onProgress?.(share);
+      await new Promise((resolve) => setTimeout(resolve, 150));
+      if (!cancelled.has(id)) continue;
+      if (!android) output.delete();
+      throw new Error('Compression Failed');
+    }
+    return output.uri;
+  },
+};
