@@ -8,7 +8,15 @@ import { usePalette } from '@/hooks/usePalette';
 // The sheet's own field lifts it above the keyboard, but throws on blur in a browser.
 const Field = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
-/** The one text field of a sheet. */
+// A browser would scroll the page to a field that is still sliding in.
+const FOCUS = Platform.select<object>({
+  web: {
+    ref: (field: HTMLElement | null) => field?.focus({ preventScroll: true }),
+  },
+  default: { autoFocus: true },
+});
+
+/** The one text field of a sheet, focused as it opens. */
 export const SheetField = ({
   invalid,
   ...props
@@ -26,6 +34,7 @@ export const SheetField = ({
         },
       ]}
       {...props}
+      {...FOCUS}
     />
   );
 };

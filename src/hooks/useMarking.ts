@@ -96,7 +96,10 @@ export const useMarking = (
 
   const on = marking !== null;
   return {
-    gestures: [drag.minDistance(SLIP).enabled(on), tap.enabled(on)],
+    gestures: [
+      drag.withTestId('draw').minDistance(SLIP).enabled(on),
+      tap.enabled(on),
+    ],
     live,
     typingAt,
     stopTyping: () => setTypingAt(null),

@@ -4,10 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { draggingAtom } from '@/atoms/editor';
 import type { Rect } from '@/helpers/geometry';
 import { intersect } from '@/helpers/geometry';
-import { turnUpright } from '@/imaging/drawItem';
-import { drawPatch } from '@/imaging/marks/drawPatch';
+import { drawPatches } from '@/imaging/marks/drawPatch';
 import type { Tint } from '@/imaging/marks/patchTint';
-import { GREY, patchTint } from '@/imaging/marks/patchTint';
+import { patchTint } from '@/imaging/marks/patchTint';
 import { withSource } from '@/imaging/tiles';
 import type { Layout, Placed } from '@/project/layoutProject';
 import type { Patches } from '@/project/marks/patchesOf';
@@ -41,42 +40,32 @@ export const usePreviewPatches = (
         (placed) => measured[placed.item.assetPath]?.key !== keyOf(placed),
       );
 
-  const measure = useEffectEvent(async () => {
+  const measure = useEffectEvent(() => {
     if (!due) return;
     const { item } = due;
     const own = patches.get(item.assetPath) ?? [];
-    const tints = await withSource(
-      item,
-      1,
-      async (source) =>
-        Object.fromEntries(
-          own.map(({ id }) => [id, patchTint(source, id, own)]),
-        ),
+    void withSource(item, 1, async (source) =>
+      Object.fromEntries(own.map(({ id }) => [id, patchTint(source, id, own)])),
+    )
       // The tiles report an unreadable source; its patches stay grey.
-    ).catch(() => ({}));
-    setMeasured((last) => ({
-      ...last,
-      [item.assetPath]: { key: keyOf(due), tints },
-    }));
+      .catch(() => ({}))
+      .then((tints) =>
+        setMeasured((last) => ({
+          ...last,
+          [item.assetPath]: { key: keyOf(due), tints },
+        })),
+      );
   });
   const dueKey = due && due.item.assetPath + keyOf(due);
-  useEffect(() => void measure(), [dueKey]);
+  useEffect(() => measure(), [dueKey]);
 
   return (canvas, placed) => {
-    const { item, source, scale } = placed;
-    const shown = patches
-      .get(item.assetPath)
-      ?.filter(({ rect }) => intersect(rect, source));
-    if (!shown?.length) return;
-    const upright = turnUpright(canvas, placed);
-    canvas.scale(upright.width / source.width, upright.height / source.height);
-    canvas.translate(-source.x, -source.y);
-    for (const patch of shown)
-      drawPatch(
-        canvas,
-        patch,
-        measured[item.assetPath]?.tints[patch.id] ?? GREY,
-        scale,
-      );
+    const { assetPath } = placed.item;
+    drawPatches(
+      canvas,
+      placed,
+      patches.get(assetPath) ?? [],
+      measured[assetPath]?.tints ?? {},
+    );
   };
 };

@@ -4,6 +4,7 @@ import {
   makePlain,
   makeScreenshots,
 } from '../support/screenshots';
+import { drag, middleOf } from './gestures';
 import {
   button,
   canvasSize,
@@ -15,21 +16,6 @@ import {
   startProject,
   test,
 } from './harness';
-
-const middleOf = async (locator) => {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-};
-
-const drag = async (page, locator, [byX, byY], holdMs = 0) => {
-  const { x, y } = await middleOf(locator);
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.waitForTimeout(holdMs);
-  await page.mouse.move(x + byX, y + byY, { steps: 12 });
-  await page.waitForTimeout(holdMs);
-  await page.mouse.up();
-};
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 

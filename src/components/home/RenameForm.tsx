@@ -27,7 +27,6 @@ export const RenameForm = ({
         aria-label="Name"
         placeholder="Name"
         value={typed}
-        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setTyped}

@@ -9,10 +9,13 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 import { OUT_OF_MEMORY } from '@/device/outOfMemory';
-import { boundsOf } from '@/helpers/geometry';
+import { boundsOf, intersect } from '@/helpers/geometry';
 import { roundOut } from '@/helpers/roundRect';
+import { turnUpright } from '@/imaging/drawItem';
 import type { Tint } from '@/imaging/marks/patchTint';
+import { GREY } from '@/imaging/marks/patchTint';
 import { withPaint } from '@/imaging/paints';
+import type { Placed } from '@/project/layoutProject';
 import type { Patch } from '@/project/marks/patchesOf';
 
 /** In canvas pixels. The blur reaches two cells, so its radius is 40 px, and 20 px at half scale. */
@@ -20,7 +23,7 @@ const CELL = 20;
 /** Past this many a side, the cells grow. */
 const MOST_CELLS = 96;
 /** How far cells go from the tint towards ink. Never nothing, so that a patch is plain to see. */
-const INK = { least: 0.16, most: 0.55 };
+const INK = { least: 0.13, most: 0.4 };
 
 /** From 0 to 1, and the same every time, so that equal projects export equal files. */
 const noise = (column: number, row: number): number => {
@@ -89,4 +92,23 @@ export const drawPatch = (
   });
   canvas.restore();
   cells.dispose();
+};
+
+/** For the preview: draws over an item in canvas coordinates, in grey until a tint is known. */
+export const drawPatches = (
+  canvas: SkCanvas,
+  placed: Placed,
+  patches: Patch[],
+  tints: Partial<Record<string, Tint>>,
+): void => {
+  const { source, scale } = placed;
+  const shown = patches.filter(({ rect }) => intersect(rect, source));
+  if (shown.length === 0) return;
+  canvas.save();
+  const upright = turnUpright(canvas, placed);
+  canvas.scale(upright.width / source.width, upright.height / source.height);
+  canvas.translate(-source.x, -source.y);
+  for (const patch of shown)
+    drawPatch(canvas, patch, tints[patch.id] ?? GREY, scale);
+  canvas.restore();
 };

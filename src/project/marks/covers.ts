@@ -63,22 +63,28 @@ export const carries: Link = ({ item }, cover, holder) =>
   ((item.seam === 'manual' || item.overlapWithPrev > 0) &&
     intersect(cover.rect, holder.source) !== null);
 
+/** Rows that a middle screen shows are page, even where other screens have a bar. */
 const liesOnBar = (
   cover: Cover,
-  { item }: Placed,
-  { bars, layout }: Project,
+  { item, source }: Placed,
+  { bars, layout, items }: Project,
 ): boolean => {
   if (!bars) return false;
   const { y: top, height } = onAxis(cropRect(item), layout);
   const { y } = centreOf(
     onAxis(rotateRect(cover.rect, item, item.rotation), layout),
   );
-  return y < top + bars.start || y > top + height - bars.end;
+  const cutAway = !intersect(cover.rect, source);
+  return (
+    (y < top + bars.start && (cutAway || item.order === 0)) ||
+    (y > top + height - bars.end &&
+      (cutAway || item.order === items.length - 1))
+  );
 };
 
 /**
  * A fixed bar does not scroll: its copies are at the same place in the other screens, and what
- * scrolls past beneath it is no copy. `fresh` are covers not yet known to lie on the page.
+ * scrolls past beneath those is no copy. `fresh` are covers not yet known to lie on the page.
  */
 export const withBarCopies = (
   fresh: Cover[],
@@ -87,16 +93,10 @@ export const withBarCopies = (
 ): Cover[] => {
   const all: Cover[] = [];
   for (const cover of fresh) {
-    // Rows that a middle screen shows are page, even where other screens have a bar.
-    const holder = usersOf(cover, placed).find((user) => {
-      const atEnd =
-        user.item.order === 0 || user.item.order === placed.length - 1;
-      return (
-        liesOnBar(cover, user, project) &&
-        (atEnd || !intersect(cover.rect, user.source))
-      );
-    });
-    add(all, holder ? { ...cover, onBar: true } : cover);
+    const holder = usersOf(cover, placed).find((user) =>
+      liesOnBar(cover, user, project),
+    );
+    if (!holder || intersect(cover.rect, holder.source)) add(all, cover);
     if (!holder) continue;
     for (const { item, source } of placed) {
       const alike =

@@ -18,7 +18,6 @@ export const TextSheet = ({
     <Sheet title={text ? 'Edit text' : 'Add text'} onClose={close}>
       <SheetField
         multiline
-        autoFocus
         aria-label="Text"
         maxLength={1000}
         value={typed}
