@@ -1,9 +1,8 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
 import { Editor } from '@/components/Editor/Editor';
 import { EditorActions } from '@/components/Editor/EditorActions';
-import { FullMessage } from '@/components/FullMessage';
+import { ProjectProblem } from '@/components/ProjectProblem';
 import { useOpenProject } from '@/hooks/useOpenProject';
 
 export const EditorScreen = (): ReactElement => {
@@ -13,19 +12,7 @@ export const EditorScreen = (): ReactElement => {
     <>
       <Options id={id} name={project?.name} />
       {project && <Editor key={id} project={project} />}
-      {problem !== null && (
-        <FullMessage
-          icon="alert-circle-outline"
-          title="Can’t open this project"
-          message={problem}
-        >
-          <Button
-            kind="primary"
-            label="Back to projects"
-            onPress={() => router.dismissTo('/')}
-          />
-        </FullMessage>
-      )}
+      {problem !== null && <ProjectProblem message={problem} />}
     </>
   );
 };

@@ -1,8 +1,7 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
 import { ExportForm } from '@/components/Export/ExportForm';
-import { FullMessage } from '@/components/FullMessage';
+import { ProjectProblem } from '@/components/ProjectProblem';
 import { useOpenProject } from '@/hooks/useOpenProject';
 
 export const ExportScreen = (): ReactElement => {
@@ -12,19 +11,7 @@ export const ExportScreen = (): ReactElement => {
     <>
       <Stack.Screen options={{ title: 'Export' }} />
       {project && <ExportForm project={project} />}
-      {problem !== null && (
-        <FullMessage
-          icon="alert-circle-outline"
-          title="Nothing to export"
-          message={problem}
-        >
-          <Button
-            kind="primary"
-            label="Back to projects"
-            onPress={() => router.dismissTo('/')}
-          />
-        </FullMessage>
-      )}
+      {problem !== null && <ProjectProblem message={problem} />}
     </>
   );
 };

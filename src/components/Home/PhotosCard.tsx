@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Box } from '@/components/Box';
-import { ChatShot } from '@/components/home/ChatShot';
+import { ChatShot } from '@/components/Home/ChatShot';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { RenameForm } from '@/components/home/RenameForm';
+import { RenameForm } from '@/components/Home/RenameForm';
 import { Label } from '@/components/Label';
 import { MenuRow } from '@/components/MenuRow';
 import { Notice } from '@/components/Notice';

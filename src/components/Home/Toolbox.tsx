@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Box } from '@/components/Box';
-import { Tile } from '@/components/home/Tile';
+import { Tile } from '@/components/Home/Tile';
 import { Label } from '@/components/Label';
 import type { ToolName } from '@/components/Tool/tools';
 import { TOOLS } from '@/components/Tool/tools';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
-import { Thumbnail } from '@/components/home/Thumbnail';
+import { Thumbnail } from '@/components/Home/Thumbnail';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Box } from '@/components/Box';
-import { AccessDenied } from '@/components/home/AccessDenied';
-import { PhotosCard } from '@/components/home/PhotosCard';
-import { Tile } from '@/components/home/Tile';
+import { AccessDenied } from '@/components/Home/AccessDenied';
+import { PhotosCard } from '@/components/Home/PhotosCard';
+import { Tile } from '@/components/Home/Tile';
 import { Notice } from '@/components/Notice';
 import { Progress } from '@/components/Progress';
 import { useNewFromPhotos } from '@/hooks/useNewFromPhotos';
