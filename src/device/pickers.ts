@@ -1,6 +1,9 @@
 import type { MediaType } from 'expo-image-picker';
 import {
+  getCameraPermissionsAsync,
+  launchCameraAsync,
   launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { getPermissionsAsync } from 'expo-media-library';
@@ -36,3 +39,14 @@ export const pickVideos = (limit: number): Promise<PickedFile[]> =>
 export const isLibraryDenied = async (): Promise<boolean> =>
   (await getPermissionsAsync(false, ['photo'])).status ===
   PermissionStatus.DENIED;
+
+/** Asks for the camera the first time. Empty if that is refused, or the user cancels. */
+export const takePhoto = async (): Promise<PickedFile[]> => {
+  if (!(await requestCameraPermissionsAsync()).granted) return [];
+  const { assets } = await launchCameraAsync({ mediaTypes: ['images'] });
+  return (assets ?? []).map(({ uri }) => ({ uri, name: 'Photo' }));
+};
+
+/** Never asks. */
+export const isCameraDenied = async (): Promise<boolean> =>
+  (await getCameraPermissionsAsync()).status === PermissionStatus.DENIED;

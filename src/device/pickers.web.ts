@@ -1,7 +1,11 @@
 import type { PickedFile } from '@/device/types';
 
 // expo-image-picker's web picker drops the whole selection if one file is not an image.
-const pick = (accept: string, limit: number): Promise<PickedFile[]> =>
+const pick = (
+  accept: string,
+  limit: number,
+  capture?: string,
+): Promise<PickedFile[]> =>
   new Promise((resolve) => {
     const input = document.createElement('input');
     const finish = (): void => {
@@ -21,6 +25,7 @@ const pick = (accept: string, limit: number): Promise<PickedFile[]> =>
       onchange: finish,
       oncancel: finish,
     });
+    if (capture) input.setAttribute('capture', capture);
     document.body.append(input);
     input.click();
   });
@@ -32,3 +37,9 @@ export const pickVideos = (limit: number): Promise<PickedFile[]> =>
   pick('video/*', limit);
 
 export const isLibraryDenied = async (): Promise<boolean> => false;
+
+/** A phone's browser opens its camera; a computer's offers files. */
+export const takePhoto = (): Promise<PickedFile[]> =>
+  pick('image/*', 1, 'environment');
+
+export const isCameraDenied = async (): Promise<boolean> => false;

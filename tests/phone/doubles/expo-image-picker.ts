@@ -26,3 +26,23 @@ export const launchImageLibraryAsync = async ({
   });
   return { canceled: false, assets };
 };
+
+export const getCameraPermissionsAsync = async () => ({
+  status: phone.cameraPermission,
+  granted: phone.cameraPermission === 'granted',
+});
+
+export const requestCameraPermissionsAsync = async () => {
+  if (phone.cameraPermission === 'undetermined') {
+    await coverApp();
+    phone.cameraPermission = phone.answer;
+  }
+  return getCameraPermissionsAsync();
+};
+
+/** The camera sees the first of `phone.taps`. */
+export const launchCameraAsync = async () => {
+  if (phone.cameraPermission !== 'granted')
+    throw new Error('Missing camera or camera roll permission');
+  return launchImageLibraryAsync({});
+};

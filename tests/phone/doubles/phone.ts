@@ -10,7 +10,8 @@ export type Permission = 'undetermined' | 'granted' | 'limited' | 'denied';
 const fresh = () => ({
   readPermission: 'undetermined' as Permission,
   addPermission: 'undetermined' as Permission,
-  /** What the user answers when asked for either. */
+  cameraPermission: 'undetermined' as Permission,
+  /** What the user answers when asked for one. */
   answer: 'granted' as Permission,
   /** What the user taps, in order, when the picker next opens. Nothing cancels it. */
   taps: [] as LibraryFile[],
