@@ -6,9 +6,12 @@ import { NotEnoughSpace, rethrowWriteError } from '@/helpers/NotEnoughSpace';
 /** Left free, because Android overstates the room and records must still be saved. */
 const MARGIN_BYTES = 50_000_000;
 const TEMP = 'temp';
+/** Album Cleanup's hashes. */
+export const SCAN_FOLDER = 'scans';
 /** Ours and the libraries'. The cache also holds fonts that are in use. */
 const CACHE_FOLDERS = [
   TEMP,
+  SCAN_FOLDER,
   'ImagePicker',
   'ImageManipulator',
   'VideoThumbnails',

@@ -1,0 +1,3 @@
+import { CleanupScreen } from '@/components/Cleanup/CleanupScreen';
+
+export default CleanupScreen;

@@ -1,0 +1,85 @@
+import { sha256 } from 'js-sha256';
+import type { Album, AlbumItem } from '@/device/album/Album';
+import { stageOf } from '@/helpers/job';
+import { versionOf } from '@/toolbox/cleanup/Memo';
+import type { Pace } from '@/toolbox/cleanup/pace';
+import { paceOf } from '@/toolbox/cleanup/pace';
+import type { Finder, Search } from '@/toolbox/cleanup/Search';
+
+const SAMPLE_BYTES = 4096;
+/** Hermes hashes about 2 MB a second, so this holds the screen for two frames. */
+const CHUNK_BYTES = 65_536;
+const NATIVE_ABOVE = 16_000_000;
+
+type Hasher = (album: Album, item: AlbumItem, pace: Pace) => Promise<string>;
+
+/** From the middle: one camera's files start alike. */
+const hashSample: Hasher = async (album, item) => {
+  const length = Math.min(SAMPLE_BYTES, item.bytes);
+  const start = Math.floor((item.bytes - length) / 2);
+  return sha256(await album.read(item, start, length));
+};
+
+const hashWhole: Hasher = async (album, item, pace) => {
+  if (item.bytes > NATIVE_ABOVE) return album.digest(item);
+  const hash = sha256.create();
+  for (let start = 0; start < item.bytes; start += CHUNK_BYTES) {
+    await pace();
+    const length = Math.min(CHUNK_BYTES, item.bytes - start);
+    const chunk = await album.read(item, start, length);
+    if (chunk.length < length) throw new Error(`Can't read ${item.name}`);
+    hash.update(chunk);
+  }
+  return hash.hex();
+};
+
+/** The items that share a key with another. One without a key matches nothing. */
+const collisions = (
+  items: AlbumItem[],
+  keys: (string | undefined)[],
+): AlbumItem[][] => {
+  const byKey = new Map<string | undefined, AlbumItem[]>();
+  items.forEach((item, at) => {
+    const group = byKey.get(keys[at]) ?? [];
+    group.push(item);
+    byKey.set(keys[at], group);
+  });
+  byKey.delete(undefined);
+  return [...byKey.values()].filter((group) => group.length > 1);
+};
+
+const splitBy = async (
+  step: string,
+  hasher: Hasher,
+  groups: AlbumItem[][],
+  { album, memo, job, attempt }: Search,
+): Promise<AlbumItem[][]> => {
+  const pace = paceOf(job);
+  const total = groups.flat().length;
+  const split: AlbumItem[][] = [];
+  let done = 0;
+  for (const group of groups) {
+    const hashes: (string | undefined)[] = [];
+    for (const item of group) {
+      job.onProgress(done++ / total);
+      await pace();
+      const key = `${step} ${versionOf(item)}`;
+      const hash = (): Promise<string> => hasher(album, item, pace);
+      hashes.push(await attempt(item.id, () => memo.get(key, hash)));
+    }
+    split.push(...collisions(group, hashes));
+  }
+  return split;
+};
+
+/** Reads only files whose sizes collide, and the whole of them only if a sample agrees too. */
+export const findDuplicates: Finder = async (items, search) => {
+  const stage = (from: number, to: number): Search => ({
+    ...search,
+    job: stageOf(search.job, from, to),
+  });
+  const sizes = items.map(({ bytes, variant }) => `${bytes} ${variant}`);
+  const sameSize = collisions(items, sizes);
+  const likely = await splitBy('sample', hashSample, sameSize, stage(0, 0.1));
+  return splitBy('whole', hashWhole, likely, stage(0.1, 1));
+};
