@@ -66,6 +66,7 @@ export const useBrowser = (onLost: () => void): Browser => {
       // Or else the library draws an error page of its own.
       event.preventDefault();
       const error = event.nativeEvent;
+      onLost();
       setLoaded(0);
       void isOffline().then((offline) =>
         setFailure(describeFailure(error, offline)),

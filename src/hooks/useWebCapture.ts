@@ -46,11 +46,11 @@ export const useWebCapture = (
       shoot: () => shootView(frame),
     };
     Keyboard.dismiss();
+    setStopping(false);
     const result = await run((job) => {
       stopper.current = new AbortController();
       return projectFromPage(page, { ...job, stop: stopper.current.signal });
     });
-    setStopping(false);
     if (!result) return;
     const { project, notice } = result;
     router.replace({

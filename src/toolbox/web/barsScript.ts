@@ -30,6 +30,10 @@ const isScenery = (element) =>
   shareOfScreen(element) > 0.9 &&
   (!isOnTop(element) || (element.innerText || '').length > document.body.innerText.length / 2);
 
+// A clear sheet over the whole page, whose children are the bars.
+const isLayer = (element) =>
+  shareOfScreen(element) > 0.9 && css(element).pointerEvents === 'none' && css(element).zIndex > 0;
+
 // Returns the parts that do not move with the page.
 const arrangeBars = ({ scroller, barUndo, first }, last) => {
   undoAll(barUndo);
@@ -46,10 +50,12 @@ const arrangeBars = ({ scroller, barUndo, first }, last) => {
       else changes.push([element, { position: 'relative', top: 'auto', bottom: 'auto' }]);
     } else if (staysPut(element, position, scroller)) {
       pinned.push(element);
-      const rect = element.getBoundingClientRect();
-      const shown = (first && rect.bottom <= middle) || (last && rect.top >= middle);
-      const outside = scroller !== root && rect.height > 0 && !crosses(rect, band);
-      if (!shown && !outside && !isScenery(element)) changes.push([element, { opacity: '0' }]);
+      for (const bar of isLayer(element) ? element.children : [element]) {
+        const rect = bar.getBoundingClientRect();
+        const shown = (first && rect.bottom <= middle) || (last && rect.top >= middle);
+        const outside = scroller !== root && rect.height > 0 && !crosses(rect, band);
+        if (!shown && !outside && !isScenery(bar)) changes.push([bar, { opacity: '0' }]);
+      }
     }
   }
   for (const [element, values] of changes) restyle(barUndo, element, values);

@@ -44,7 +44,7 @@ const waitForQuiet = async (state) => {
     const now = [positionOf(scroller), scroller.scrollHeight, band.top, band.bottom].join();
     if (isLoading(band) || now !== last) changed = Date.now();
     last = now;
-    const atEnd = state.scroller && remainingOf(scroller) < 1;
+    const atEnd = state.scroller && isAtEnd(state);
     if (Date.now() - changed >= (atEnd ? 1000 : 150)) return;
     await sleep(50);
   }
@@ -94,7 +94,7 @@ const viewOf = (state, landmarks) => {
     density: density(),
     band: { top: top - visualViewport.offsetTop, height: bottom - top },
     scrolls: Boolean(state.scroller),
-    atEnd: remaining < 1,
+    atEnd: !state.scroller || isAtEnd(state),
     shifted: haveShifted(landmarks, scroller),
   };
 };
@@ -107,10 +107,11 @@ const commands = {
     const state = { scroller, first: true, undo: [], barUndo: [], earlier: [], landmarks: [] };
     window.longImageCapture = state;
     if (scroller) {
-      const start = scroller.scrollTop;
+      const start = positionOf(scroller);
       state.undo.push(() => scrollTo(scroller, start));
       restyle(state.undo, scroller === root ? document.documentElement : scroller, {
         'scroll-behavior': 'auto',
+        'scroll-padding-top': '0px',
         'scroll-snap-type': 'none',
         'scrollbar-color': 'transparent transparent',
       });
@@ -120,7 +121,8 @@ const commands = {
   next: (state) => {
     state.first = false;
     state.earlier = state.landmarks;
-    scrollTo(state.scroller, state.shotAt + stepOf(state.scroller));
+    state.aim = state.shotAt + stepOf(state.scroller);
+    scrollTo(state.scroller, state.aim);
     return commands.settle(state);
   },
   settle: async (state) => {
@@ -128,12 +130,12 @@ const commands = {
     await waitForQuiet(state);
     if (state !== window.longImageCapture) return null;
     if (scroller) {
-      const pinned = arrangeBars(state, remainingOf(scroller) < 1);
+      const pinned = arrangeBars(state, isAtEnd(state));
       stillAnimations(state);
       await frame();
       await frame();
       state.landmarks = findLandmarks(scroller, pinned);
-      state.shotAt = scroller.scrollTop;
+      state.shotAt = positionOf(scroller);
     }
     return viewOf(state, state.earlier);
   },

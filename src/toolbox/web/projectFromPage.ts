@@ -13,7 +13,7 @@ import type { Ending, PageDriver } from '@/toolbox/web/types';
 
 const NOTICES: Record<Ending, string | undefined> = {
   complete: undefined,
-  stopped: undefined,
+  stopped: 'The capture was stopped before the end of the page.',
   limit: `Reached the limit of ${LIMITS.webShots} shots, so the rest of the page is left out.`,
   blocked: "This page doesn't scroll, so only the visible area was captured.",
   alreadyAtEnd:

@@ -66,7 +66,22 @@ const remainingOf = (element) => {
   return (reversed ? 0 : rangeOf(element)) - element.scrollTop;
 };
 
-const scrollTo = (element, top) => element.scrollTo({ top, behavior: 'instant' });
+// Heights are rounded, so a scroll that fell short may seem to have a pixel or two left.
+const isAtEnd = ({ scroller, aim }) => remainingOf(scroller) < (positionOf(scroller) < aim - 1 ? 3 : 1);
+
+const scrollTo = (element, top) => {
+  const { pageLeft, offsetTop, height } = visualViewport;
+  const zoomed = element === root && height < innerHeight - 1;
+  element.scrollTo({ top: zoomed ? top - offsetTop : top, behavior: 'instant' });
+  if (!zoomed || Math.abs(positionOf(root) - top) < 1) return;
+  // Zoomed in, Chromium shows the last stretch only for an element that is scrolled into view.
+  const target = document.documentElement.appendChild(document.createElement('div'));
+  target.style.cssText = 'all: initial; position: absolute; width: 1px; height: 1px';
+  target.style.left = pageLeft + 1 + 'px';
+  target.style.top = Math.min(top, root.scrollHeight - height) + 'px';
+  target.scrollIntoView({ block: 'start', inline: 'nearest', behavior: 'instant' });
+  target.remove();
+};
 
 // Some engines scroll by whole CSS pixels, so a step is chosen that is whole in device pixels too.
 const stepOf = (element) => {
