@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
+import { canEncodeHeicAtom } from '@/atoms/heic';
 import { settingsAtom } from '@/atoms/settings';
 import { BatchTool } from '@/components/Copies/BatchTool';
 import { FormatPills } from '@/components/FormatPills';
@@ -19,6 +20,9 @@ export const ConvertScreen = (): ReactElement => {
   const batch = useBatch();
   const { defaultQuality: quality } = useAtomValue(settingsAtom);
   const [format, setFormat] = useState<ImageFormat>('jpeg');
+  const heicHint = useAtomValue(canEncodeHeicAtom)
+    ? ''
+    : '\nHEIC needs a phone that can write it.';
   return (
     <BatchTool
       tool="convert"
@@ -28,7 +32,7 @@ export const ConvertScreen = (): ReactElement => {
         message:
           'Save copies in another format, without their location. Your originals stay as they are.',
       }}
-      option={{ label: 'Convert to', hint: HINTS[format] }}
+      option={{ label: 'Convert to', hint: HINTS[format] + heicHint }}
       working="Converting"
       onRun={() =>
         batch.run({

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
@@ -30,19 +31,23 @@ export const CopyRow = ({
   media: Media;
 }): ReactElement => {
   const palette = usePalette();
+  const [shown, setShown] = useState(false);
   const remark = copy && remarkOn(copy);
   return (
     <Box row gap="md" testID="copy-row">
       <View style={[styles.thumbnail, { backgroundColor: palette.stage }]}>
-        <Icon
-          name={media === 'videos' ? 'videocam-outline' : 'image-outline'}
-          tone="muted"
-        />
+        {!shown && (
+          <Icon
+            name={media === 'videos' ? 'videocam-outline' : 'image-outline'}
+            tone="muted"
+          />
+        )}
         {media === 'photos' && (
           // No cache, which would keep the photo after its file is gone.
           <Image
             source={{ uri }}
             cachePolicy="none"
+            onLoad={() => setShown(true)}
             style={StyleSheet.absoluteFill}
           />
         )}

@@ -60,7 +60,10 @@ export const Guide = ({
   });
 
   return (
-    <Animated.View style={[styles.guide, position]}>
+    // Knobs take turns at the two sides, so that neighbours never cover each other.
+    <Animated.View
+      style={[styles.guide, index % 2 === 1 && styles.left, position]}
+    >
       <View
         style={[
           styles.line,
@@ -111,12 +114,13 @@ const styles = StyleSheet.create({
   guide: {
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
+    left: SPACE.sm,
+    right: SPACE.sm,
     flexDirection: 'row',
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  left: { flexDirection: 'row-reverse' },
   // Edged in the ground's colour, so that it shows on any image.
   line: {
     flex: 1,
@@ -128,7 +132,6 @@ const styles = StyleSheet.create({
   target: {
     height: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingRight: SPACE.sm,
   },
   knob: {
     paddingHorizontal: SPACE.sm,

@@ -1,26 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Label } from '@/components/Label';
 import { Guide } from '@/components/Split/Guide';
 import { ImageStage } from '@/components/Tool/ImageStage';
-import { LIMITS } from '@/constants';
+import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants';
+import { contains } from '@/helpers/geometry';
 import { usePalette } from '@/hooks/usePalette';
 import type { Split } from '@/hooks/useSplit';
 import type { Viewport } from '@/hooks/useViewport';
 import { fillRect } from '@/imaging/paints';
 import type { ToolImage } from '@/toolbox/toolImage';
 
-/** With more in sight, guides are plain lines until the image is zoomed. */
-const MOST_KNOBS = LIMITS.maxPieces;
-
-const knobsInSight = (
-  cuts: number[],
-  { sight: { rect } }: Viewport,
-): number[] | null => {
-  const indexes = [...cuts.keys()].filter(
-    (index) => cuts[index] >= rect.y && cuts[index] <= rect.y + rect.height,
-  );
-  return indexes.length > MOST_KNOBS ? null : indexes;
-};
-
+/** The image with its guides. While they are too close for a thumb, they are plain lines. */
 export const SplitStage = ({
   split,
   ...stage
@@ -31,22 +22,58 @@ export const SplitStage = ({
   onChoose: () => void;
 }): ReactElement => {
   const palette = usePalette();
+  const { cuts, homes } = split;
   const { width } = stage.image;
+  const isCrowded = ({ sight }: Viewport): boolean =>
+    homes.length > 2 && homes[1] * sight.zoom < TOUCH_SIZE;
   return (
     <ImageStage
       {...stage}
       drawOver={(canvas, viewport) => {
-        if (knobsInSight(split.cuts, viewport)) return;
+        if (!isCrowded(viewport)) return;
         const height = 1 / viewport.sight.zoom;
-        for (const y of split.cuts)
+        for (const y of cuts)
           fillRect(canvas, { x: 0, y, width, height }, palette.accent);
       }}
     >
       {(viewport) =>
-        knobsInSight(split.cuts, viewport)?.map((index) => (
-          <Guide key={index} index={index} split={split} viewport={viewport} />
-        ))
+        isCrowded(viewport) ? (
+          <Label
+            kind="caption"
+            style={[styles.hint, { backgroundColor: palette.ground }]}
+          >
+            Zoom in to move guides
+          </Label>
+        ) : (
+          cuts.map(
+            (y, index) =>
+              contains(viewport.sight.rect, {
+                x: viewport.sight.rect.x,
+                y,
+              }) && (
+                <Guide
+                  key={index}
+                  index={index}
+                  split={split}
+                  viewport={viewport}
+                />
+              ),
+          )
+        )
       }
     </ImageStage>
   );
 };
+
+const styles = StyleSheet.create({
+  hint: {
+    position: 'absolute',
+    bottom: SPACE.sm,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});
