@@ -60,7 +60,7 @@ const convert = async (
       quality: CONVERTED_QUALITY,
       sizes: [null],
     },
-    `This ${format.toUpperCase()} file is unsupported here. Convert it to JPEG or PNG first.`,
+    `This ${format.toUpperCase()} file is unsupported here. Save it as JPEG or PNG in another app first.`,
   );
   return converted;
 };
