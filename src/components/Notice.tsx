@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Box } from '@/components/Box';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
@@ -23,6 +23,9 @@ const LOOKS = {
   error: { fill: 'dangerWash', tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
+/** Under this width, a message between an icon and two buttons gets a word a line. */
+const NARROW = 360;
+
 export type NoticeKind = keyof typeof LOOKS;
 
 /** An inline message, beside the action that caused it. `children` are its buttons. */
@@ -43,13 +46,19 @@ export const Notice = ({
 }): ReactElement => {
   const palette = usePalette();
   const look = LOOKS[kind];
+  const cramped =
+    useWindowDimensions().width < NARROW && Boolean(children && onDismiss);
   return (
     <Box
       row
       role="alert"
-      style={[styles.notice, { backgroundColor: palette[look.fill] }]}
+      style={[
+        styles.notice,
+        cramped && styles.cramped,
+        { backgroundColor: palette[look.fill] },
+      ]}
     >
-      <Icon name={icon ?? look.icon} size={20} tone={look.tone} />
+      {!cramped && <Icon name={icon ?? look.icon} size={20} tone={look.tone} />}
       <Box row wrap fill style={styles.body}>
         <Box style={styles.text}>
           {title !== undefined && (
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.sm + SPACE.xs,
     borderRadius: RADIUS.md,
   },
+  cramped: { paddingLeft: SPACE.xs },
   body: { justifyContent: 'flex-end' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 80, padding: SPACE.sm },
 });

@@ -1,16 +1,19 @@
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import type {
+  BottomSheetBackdropProps,
+  BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/Box';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
-import { COLUMN_WIDTH, SPACE } from '@/constants';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 
 const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
@@ -20,6 +23,24 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
     disappearsOnIndex={-1}
     accessible={false}
   />
+);
+
+// The library's own background and grip announce themselves as sliders, with nothing to adjust.
+const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        style,
+        styles.background,
+        { backgroundColor: palette.dark ? palette.raised : palette.ground },
+      ]}
+    />
+  );
+};
+
+const Grip = (): ReactElement => (
+  <View style={[styles.grip, { backgroundColor: usePalette().line }]} />
 );
 
 /**
@@ -35,7 +56,6 @@ export const Sheet = ({
   children: ReactNode;
   onClose: () => void;
 }): ReactElement => {
-  const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -52,10 +72,10 @@ export const Sheet = ({
           topInset={top}
           keyboardBlurBehavior="restore"
           backdropComponent={Backdrop}
-          backgroundStyle={{
-            backgroundColor: palette.dark ? palette.raised : palette.ground,
-          }}
-          handleIndicatorStyle={{ backgroundColor: palette.line }}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={Background}
+          handleComponent={Grip}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -89,6 +109,14 @@ const styles = StyleSheet.create({
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACE.md,
+  },
+  background: { borderRadius: RADIUS.md, pointerEvents: 'none' },
+  grip: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    margin: SPACE.sm,
+    borderRadius: RADIUS.pill,
   },
   title: { flex: 1 },
 });

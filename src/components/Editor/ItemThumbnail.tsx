@@ -39,7 +39,7 @@ const Picture = ({
       {/* The disk cache would keep a copy that outlives the project. */}
       <Image
         source={useStoredUri(item.assetPath)}
-        alt=""
+        accessibilityLabel=""
         cachePolicy="memory"
         style={styles.picture}
       />

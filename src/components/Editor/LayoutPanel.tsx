@@ -20,6 +20,9 @@ import { setDirection, setLook } from '@/project/edits/arrange';
 import { dropBars } from '@/project/edits/reshape';
 import type { Project } from '@/project/schema';
 
+/** Less than other panels, since the strip and the tabs show as well. */
+const MOST_OF_WINDOW = 0.27;
+
 type Group = 'direction' | 'seams' | 'spacing' | 'border';
 
 const GROUPS: Choice<Group>[] = [
@@ -50,7 +53,7 @@ export const LayoutPanel = ({
     items.some(({ overlapWithPrev }) => overlapWithPrev > 0);
 
   return (
-    <Panel>
+    <Panel most={MOST_OF_WINDOW}>
       <Segments
         label="Layout options"
         choices={GROUPS}

@@ -5,12 +5,18 @@ import { SPACE } from '@/constants';
 /** The image keeps most of the screen; with large text or on a small phone, the controls scroll. */
 const MOST_OF_WINDOW = 0.38;
 
-export const Panel = ({ children }: { children: ReactNode }): ReactElement => {
+export const Panel = ({
+  children,
+  most = MOST_OF_WINDOW,
+}: {
+  children: ReactNode;
+  most?: number;
+}): ReactElement => {
   const { height } = useWindowDimensions();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      style={{ maxHeight: height * MOST_OF_WINDOW }}
+      style={{ maxHeight: height * most }}
       contentContainerStyle={styles.content}
     >
       {children}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Box } from '@/components/Box';
 import { ChatShot } from '@/components/Home/ChatShot';
 import { Icon } from '@/components/Icon';
@@ -12,12 +12,16 @@ const SHOTS = [
   { bubbles: [80, 50, -65], rotate: '-4deg', left: -4 },
 ];
 
+/** Under this height the drawing would push the words off the screen. */
+const SHORT_WINDOW = 700;
+
 /** The empty list, under a drawing of three screenshots that become one. */
 export const NoProjects = (): ReactElement => {
   const palette = usePalette();
+  const short = useWindowDimensions().height < SHORT_WINDOW;
   return (
     <Box gap="lg" pad="xl" style={styles.empty}>
-      <Box row gap="md" aria-hidden>
+      <Box row gap="md" aria-hidden style={short && styles.hidden}>
         <Box>
           {SHOTS.map(({ bubbles, rotate, left }) => (
             <ChatShot
@@ -48,6 +52,7 @@ export const NoProjects = (): ReactElement => {
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center' },
+  hidden: { display: 'none' },
   joined: { width: 64, gap: 7, paddingVertical: 9, borderWidth: 2 },
   text: { maxWidth: 300 },
 });

@@ -30,7 +30,7 @@ export const Thumbnail = ({
       {uri !== null && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={uri}
           // A disk cache would outlive the project.
           cachePolicy="memory"

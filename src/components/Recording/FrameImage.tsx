@@ -10,7 +10,7 @@ export const FrameImage = ({
 }: ImageProps & { uri: string | undefined }): ReactElement | null =>
   uri === undefined ? null : (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri }}
       cachePolicy="none"
       pointerEvents="none"
