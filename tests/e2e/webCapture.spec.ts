@@ -3,33 +3,12 @@ import {
   captureIn,
   differingRows,
   exportCapture,
-  html,
+  expectWholePage,
   lines,
+  open,
 } from '../support/capturedPage';
 import { decode } from '../support/screenshots';
 import { button, expect, test } from './harness';
-
-const open = async (page, body: string, style = '') => {
-  await page.route('**/page', (route) =>
-    route.fulfill({ contentType: 'text/html', body: html(body, style) }),
-  );
-  await page.goto('/page', { waitUntil: 'domcontentloaded' });
-};
-
-/** The export must be Chromium's full-page screenshot from row `from`, once `flatten` is applied. */
-const expectWholePage = async (
-  page,
-  capture,
-  { flatten = '', from = 0 } = {},
-) => {
-  expect(capture.ending).toBe('complete');
-  expect(new Set(capture.seams)).toEqual(new Set(['matched']));
-  if (flatten) await page.addStyleTag({ content: flatten });
-  const whole = await decode(await page.screenshot({ fullPage: true }));
-  const long = await exportCapture(capture, test.info().outputPath('shots'));
-  expect([long.width, long.height]).toEqual([whole.width, whole.height - from]);
-  expect(differingRows(long, whole, from)).toEqual([]);
-};
 
 const BARS = `<header>Header</header>${lines(50)}<footer>Footer</footer><aside>+</aside>`;
 const BAR_STYLE = `

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
+import { expect, test } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { capturePage } from '@/toolbox/web/capturePage';
@@ -15,7 +16,7 @@ export const lines = (count: number, from = 0) =>
     return `<p style="background:hsl(${line * 47} 70% 85%)">Line ${line} of the page</p>`;
   }).join('');
 
-export const html = (body: string, style = '') => `<!doctype html>
+const html = (body: string, style = '') => `<!doctype html>
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <link rel="icon" href="data:,">
   <style>
@@ -86,4 +87,26 @@ export const differingRows = (actual: Decoded, expected: Decoded, from = 0) => {
   return Array.from({ length: actual.height }, (_, y) => y).filter(
     (y) => !rowOf(actual, y).equals(rowOf(expected, y + from)),
   );
+};
+
+export const open = async (page, body: string, style = '') => {
+  await page.route('**/page', (route) =>
+    route.fulfill({ contentType: 'text/html', body: html(body, style) }),
+  );
+  await page.goto('/page', { waitUntil: 'domcontentloaded' });
+};
+
+/** The export must be Chromium's full-page screenshot from row `from`, once `flatten` is applied. */
+export const expectWholePage = async (
+  page,
+  capture,
+  { flatten = '', from = 0 } = {},
+) => {
+  expect(capture.ending).toBe('complete');
+  expect(new Set(capture.seams)).toEqual(new Set(['matched']));
+  if (flatten) await page.addStyleTag({ content: flatten });
+  const whole = await decode(await page.screenshot({ fullPage: true }));
+  const long = await exportCapture(capture, test.info().outputPath('shots'));
+  expect([long.width, long.height]).toEqual([whole.width, whole.height - from]);
+  expect(differingRows(long, whole, from)).toEqual([]);
 };
