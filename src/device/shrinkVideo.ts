@@ -44,6 +44,8 @@ const compress = (
   job: Job,
 ): Promise<string> => {
   let id = '';
+  const cancel = (): void => Video.cancelCompression(id);
+  job.signal.addEventListener('abort', cancel);
   return Video.compress(
     uri,
     {
@@ -54,10 +56,11 @@ const compress = (
       progressDivider: 1,
       getCancellationId: (given) => (id = given),
     },
-    // Cancelling is ignored until the work has begun, which its progress proves.
-    (share) =>
-      job.signal.aborted ? Video.cancelCompression(id) : job.onProgress(share),
-  ).catch(refuseAsDamaged);
+    // A cancellation is ignored until the work has begun, so it is repeated.
+    (share) => (job.signal.aborted ? cancel() : job.onProgress(share)),
+  )
+    .catch(refuseAsDamaged)
+    .finally(() => job.signal.removeEventListener('abort', cancel));
 };
 
 /** An H.264 copy in the cache: upright, with its sound, and without its location. */

@@ -1,8 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import sharp from 'sharp';
+import { readClip } from './readClip';
 import { encodeClip, taggedToTurnLeft } from './recordedClip';
 
 export const RED = [200, 40, 40];
@@ -115,19 +112,18 @@ export const cameraClip = (sampleRate = 44_100) =>
 
 /** What ffmpeg finds in a video, shown upright. */
 export const inspectClip = (input: Uint8Array) => {
-  const folder = mkdtempSync(join(tmpdir(), 'inspect-'));
-  const path = join(folder, 'clip.mp4');
-  writeFileSync(path, input);
-  const run = (program: string, args: string) =>
-    execFileSync(program, ['-v', 'error', '-i', path, ...args.split(' ')]);
-  const facts = run('ffprobe', '-show_format -show_streams').toString();
+  const facts = readClip(
+    input,
+    'ffprobe',
+    '-show_format -show_streams',
+  ).toString();
   const halves = [
-    ...run(
+    ...readClip(
+      input,
       'ffmpeg',
       '-frames:v 1 -vf scale=1:2:flags=area -pix_fmt rgb24 -f rawvideo -',
     ),
   ];
-  rmSync(folder, { recursive: true });
   return {
     sound: facts.includes('codec_type=audio'),
     location:

@@ -1,31 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { File, Paths } from 'expo-file-system';
+import { readClip } from '../../support/readClip';
 import { fileAt } from './phone';
 
 const cancelled = new Set<string>();
 let calls = 0;
-
-const transcode = (bytes: Uint8Array, args: string) => {
-  const folder = mkdtempSync(join(tmpdir(), 'compressor-'));
-  const [input, output] = [join(folder, 'in'), join(folder, 'out.mp4')];
-  try {
-    writeFileSync(input, bytes);
-    execFileSync('ffmpeg', [
-      '-v',
-      'quiet',
-      '-i',
-      input,
-      ...args.split(' '),
-      output,
-    ]);
-    return new Uint8Array(readFileSync(output));
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
-};
 
 /**
  * As the library's source has it: 640 px unless told, turned upright, and the location carried
@@ -39,22 +17,24 @@ export const Video = {
     const android = process.env.EXPO_OS === 'android';
     options.getCancellationId?.(id);
     const { buffer } = fileAt(uri);
-    const rate = execFileSync(
+    const rate = readClip(
+      buffer,
       'ffprobe',
-      '-v quiet -select_streams a -show_entries stream=sample_rate -of csv=p=0 -'.split(
-        ' ',
-      ),
-      { input: buffer },
+      '-select_streams a -show_entries stream=sample_rate -of csv=p=0',
     );
     const output = new File(Paths.cache, `${id}.mp4`);
     output.write(
-      transcode(
-        buffer,
-        [
-          `-vf scale=min(iw\\,${maxSize}):min(ih\\,${maxSize}):force_original_aspect_ratio=decrease:force_divisible_by=2`,
-          `-c:v libx264 -preset veryfast -b:v ${compressionMethod === 'manual' ? bitrate : 900_000}`,
-          android && Number(rate) > 64_000 ? '-an' : '-c:a copy',
-        ].join(' '),
+      new Uint8Array(
+        readClip(
+          buffer,
+          'ffmpeg',
+          [
+            `-vf scale=min(iw\\,${maxSize}):min(ih\\,${maxSize}):force_original_aspect_ratio=decrease:force_divisible_by=2`,
+            `-c:v libx264 -preset veryfast -b:v ${compressionMethod === 'manual' ? bitrate : 900_000}`,
+            android && Number(rate) > 64_000 ? '-an' : '-c:a copy',
+            'OUTPUT',
+          ].join(' '),
+        ),
       ),
     );
     for (const share of [0.3, 0.6, 1]) {
