@@ -11,11 +11,13 @@ import { isRightToLeft } from '@/helpers/textDirection';
 
 const UNWRAPPED = 1e6;
 
+/** Each new paragraph looks its fonts up afresh, which is too slow for every step of a drag. */
+const MOST_KEPT = 200;
+/** Least recently used first. */
+const kept = new Map<string, SkParagraph>();
+
 /** A paragraph, unlike a font, falls back on the phone's own fonts for CJK, Arabic and emoji. */
-const withParagraph = <Result>(
-  { line, size, colour }: Lettering,
-  read: (paragraph: SkParagraph) => Result,
-): Result => {
+const build = ({ line, size, colour }: Lettering): SkParagraph => {
   const paragraph = Skia.ParagraphBuilder.Make({
     textAlign: TextAlign.Left,
     textDirection: isRightToLeft(line) ? TextDirection.RTL : TextDirection.LTR,
@@ -28,15 +30,24 @@ const withParagraph = <Result>(
     .addText(line)
     .build();
   paragraph.layout(UNWRAPPED);
-  try {
-    return read(paragraph);
-  } finally {
-    paragraph.dispose();
+  return paragraph;
+};
+
+const paragraphOf = (lettering: Lettering): SkParagraph => {
+  const key = `${lettering.size} ${lettering.colour} ${lettering.line}`;
+  const paragraph = kept.get(key) ?? build(lettering);
+  kept.delete(key);
+  kept.set(key, paragraph);
+  if (kept.size > MOST_KEPT) {
+    const [[oldestKey, oldest]] = kept;
+    kept.delete(oldestKey);
+    oldest.dispose();
   }
+  return paragraph;
 };
 
 export const widthOfLine = (lettering: Lettering): number =>
-  withParagraph(lettering, (paragraph) => paragraph.getMaxIntrinsicWidth());
+  paragraphOf(lettering).getMaxIntrinsicWidth();
 
 /** Draws one line from the start of `box`, centred in its height. */
 export const drawLine = (
@@ -44,14 +55,14 @@ export const drawLine = (
   lettering: Lettering,
   box: Rect,
   _scale: number,
-): void =>
-  withParagraph(lettering, (paragraph) => {
-    const slack = isRightToLeft(lettering.line)
-      ? box.width - paragraph.getMaxIntrinsicWidth()
-      : 0;
-    paragraph.paint(
-      canvas,
-      box.x + slack,
-      box.y + (box.height - paragraph.getHeight()) / 2,
-    );
-  });
+): void => {
+  const paragraph = paragraphOf(lettering);
+  const slack = isRightToLeft(lettering.line)
+    ? box.width - paragraph.getMaxIntrinsicWidth()
+    : 0;
+  paragraph.paint(
+    canvas,
+    box.x + slack,
+    box.y + (box.height - paragraph.getHeight()) / 2,
+  );
+};

@@ -26,10 +26,13 @@ const SAFE_RATIO = 1.25;
 
 let runtime: WorkletRuntime | undefined;
 
-const run = async <Result>(work: () => Result | null): Promise<Result> => {
+const run = async <Result>(
+  work: () => Result | null,
+  failure = OUT_OF_MEMORY,
+): Promise<Result> => {
   runtime ??= createWorkletRuntime({ name: 'imaging' });
   const result = await runOnRuntimeAsync(runtime, work);
-  if (!result) throw new Error(OUT_OF_MEMORY);
+  if (!result) throw new Error(failure);
   return result;
 };
 
@@ -46,7 +49,7 @@ export const decodeNow = async (image: SkImage): Promise<SkImage> => {
     return await run(() => {
       'worklet';
       return image.makeNonTextureImage();
-    });
+    }, 'An image is damaged, or too big for this device.');
   } finally {
     image.dispose();
   }

@@ -1,5 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import { ClipOp, FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import type { Rect } from '@/helpers/geometry';
 import { boundsOf, intersect, mapRect } from '@/helpers/geometry';
 import { roundIn } from '@/helpers/roundRect';
@@ -65,10 +65,14 @@ export const drawItem = (
   opacity = 1,
 ): void => {
   if (opacity >= 1) return drawTiles(canvas, placed, tiles);
+  // Native `saveLayer` frees a plain rectangle before it reads it, so a clip bounds the layer.
+  canvas.save();
+  canvas.clipRect(placed.rect, ClipOp.Intersect, false);
   withPaint((paint) => {
     paint.setAlphaf(opacity);
-    canvas.saveLayer(paint, placed.rect);
+    canvas.saveLayer(paint);
   });
   drawTiles(canvas, placed, tiles);
+  canvas.restore();
   canvas.restore();
 };
