@@ -20,7 +20,7 @@ const SettingsButton = (): ReactElement => (
   <IconButton
     label="Settings"
     icon="settings-outline"
-    onPress={() => router.push('/settings')}
+    onPress={() => router.navigate('/settings')}
   />
 );
 

@@ -56,7 +56,7 @@ export const NewButtons = (): ReactElement => {
           <Tile
             key={route}
             disabled={busy}
-            onPress={() => router.push(route)}
+            onPress={() => router.navigate(route)}
             {...tile}
           />
         ))}

@@ -16,7 +16,7 @@ export const Toolbox = (): ReactElement => (
         <Tile
           key={name}
           quiet
-          onPress={() => router.push(`/tools/${name}`)}
+          onPress={() => router.navigate(`/tools/${name}`)}
           {...TOOLS[name]}
         />
       ))}

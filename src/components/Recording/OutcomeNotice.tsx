@@ -44,7 +44,7 @@ export const OutcomeNotice = ({
       <Button
         kind="plain"
         label="Open"
-        onPress={() => router.push(`/project/${outcome.projectId}`)}
+        onPress={() => router.navigate(`/project/${outcome.projectId}`)}
       />
     </Notice>
   );
