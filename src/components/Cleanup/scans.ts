@@ -17,7 +17,7 @@ export const SCAN_WORDS: Record<ScanKind, ScanWords> = {
   },
   lookAlikes: {
     label: 'Look-alikes',
-    hint: 'Photos that look the same, such as resized copies.',
+    hint: 'Photos that look the same, at any size.',
     noun: 'look-alike',
     none: 'No look-alikes found',
   },

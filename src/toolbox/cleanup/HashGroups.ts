@@ -25,22 +25,29 @@ const partsOf = ({ high, low }: Hash): number[] => [
   low & 0x1fff,
 ];
 
+const otherHalf = ({ high, low }: Hash, part: number): number =>
+  part < 2 ? low : high;
+
 /** Groups in which every pair is within `MAX_DISTANCE`, found without comparing all with all. */
 export class HashGroups<Member extends Hash> {
   readonly groups: Member[][] = [];
   /** For each value of each part, a linked list of the groups whose first hash has it. 0 ends it. */
   private readonly heads = new Int32Array(PARTS << LONG_BITS);
   private readonly links = [0];
+  /** Beside each link, half of that hash: enough to turn most away without fetching the group. */
+  private readonly halves = [0];
 
   /** The groups that `member` could join. */
   openTo(member: Member): Member[][] {
-    const { groups, heads, links } = this;
+    const { groups, heads, links, halves } = this;
     const near = new Set<Member[]>();
     partsOf(member).forEach((value, part) => {
       const slot = (part << LONG_BITS) | value;
+      const half = otherHalf(member, part);
       const lastFlip = part < PARTS - 1 ? 1 << (LONG_BITS - 1) : 0;
       for (let flip = 0; flip <= lastFlip; flip = flip * 2 || 1)
         for (let link = heads[slot ^ flip]; link > 0; link = links[link]) {
+          if (bitsIn(halves[link] ^ half) > MAX_DISTANCE) continue;
           const group = groups[Math.floor((link - 1) / PARTS)];
           if (distance(group[0], member) <= MAX_DISTANCE) near.add(group);
         }
@@ -59,6 +66,7 @@ export class HashGroups<Member extends Hash> {
     this.groups.push([member]);
     partsOf(member).forEach((value, part) => {
       const slot = (part << LONG_BITS) | value;
+      this.halves.push(otherHalf(member, part));
       this.heads[slot] = this.links.push(this.heads[slot]) - 1;
     });
   }

@@ -84,8 +84,10 @@ export const findLookAlikes: Finder = async (items, search) => {
   const areSame = finerComparison(search);
   const index = new HashGroups<Printed>();
   const groupFor = async (photo: Printed): Promise<Printed[] | undefined> => {
-    for (const group of closest(index.openTo(photo), photo))
+    for (const group of closest(index.openTo(photo), photo)) {
+      await pace();
       if (await areSame(group[0].item, photo.item)) return group;
+    }
     return undefined;
   };
   for (const [at, photo] of printed.entries()) {

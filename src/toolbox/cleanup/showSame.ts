@@ -21,6 +21,76 @@ const toneOf = (grey: Uint8Array): { mean: number; contrast: number } => {
   return { mean, contrast: Math.sqrt(squares / grey.length - mean ** 2 + 4) };
 };
 
+/** Spots start one pixel in, so that each has neighbours on every side. */
+const SPOTS = DETAIL_SIDE - 3;
+
+interface Spots {
+  gaps: Float32Array;
+  /** How the gaps would change if one picture were moved or stretched, across or down. */
+  slips: Float32Array[];
+}
+
+/** A spot is 2 × 2 pixels, which evens out the ringing of different resizers. */
+const spotsOf = (
+  a: Uint8Array,
+  b: Uint8Array,
+  gain: number,
+  shift: number,
+): Spots => {
+  const [gaps, ...slips] = [0, 1, 2, 3, 4].map(
+    () => new Float32Array(SPOTS ** 2),
+  );
+  const [across, wider, down, taller] = slips;
+  const row = DETAIL_SIDE;
+  for (let y = 0, spot = 0; y < SPOTS; y++)
+    for (let x = 0; x < SPOTS; x++, spot++) {
+      const top = (y + 1) * row + x + 1;
+      const foot = top + row;
+      const sumA = a[top] + a[top + 1] + a[foot] + a[foot + 1];
+      const sumB = b[top] + b[top + 1] + b[foot] + b[foot + 1];
+      gaps[spot] = (sumA - gain * sumB) / 4 - shift;
+      const right = a[top + 1] + a[top + 2] + a[foot + 1] + a[foot + 2];
+      const left = a[top - 1] + a[top] + a[foot - 1] + a[foot];
+      const below = a[foot] + a[foot + 1] + a[foot + row] + a[foot + row + 1];
+      const above = a[top - row] + a[top - row + 1] + a[top] + a[top + 1];
+      across[spot] = right - left;
+      wider[spot] = (right - left) * (x - SPOTS / 2);
+      down[spot] = below - above;
+      taller[spot] = (below - above) * (y - SPOTS / 2);
+    }
+  return { gaps, slips };
+};
+
+/** Resizers round their sizes, which moves every edge a little. That part of the gaps is taken out. */
+const discount = (gaps: Float32Array, slip: Float32Array): void => {
+  let shared = 0;
+  let whole = 1;
+  for (let i = 0; i < gaps.length; i++) {
+    shared += gaps[i] * slip[i];
+    whole += slip[i] * slip[i];
+  }
+  const share = shared / whole;
+  for (let i = 0; i < gaps.length; i++) gaps[i] -= share * slip[i];
+};
+
+const areSlight = (gaps: Float32Array, contrast: number): boolean => {
+  const counts = new Uint32Array(256);
+  let squares = 0;
+  let worst = 0;
+  for (let i = 0; i < gaps.length; i++) {
+    const gap = gaps[i] < 0 ? -gaps[i] : gaps[i];
+    counts[gap < 255 ? gap | 0 : 255]++;
+    squares += gap * gap;
+    if (gap > worst) worst = gap;
+  }
+  let typical = 0;
+  for (let seen = counts[0]; seen < gaps.length / 2;) seen += counts[++typical];
+  return (
+    Math.sqrt(squares / gaps.length) <= 1 + OVERALL_SHARE * contrast &&
+    worst <= SPOT_NOISE + SPOT_RATIO * typical
+  );
+};
+
 /**
  * Whether two greys of `DETAIL_SIDE` square show one picture. A copy or a retake differs a little
  * everywhere. Two screens of one app agree almost everywhere, and differ sharply where the words do.
@@ -32,27 +102,7 @@ export const showSame = (a: Uint8Array, b: Uint8Array): boolean => {
   if (Math.abs(toneA.mean - toneB.mean) > MAX_BRIGHTENING) return false;
   if (Math.max(gain, 1 / gain) > MAX_GAIN) return false;
   const shift = toneA.mean - gain * toneB.mean;
-
-  // A spot is 2 × 2 pixels, which evens out the ringing of different resizers.
-  const counts = new Uint32Array(256);
-  let squares = 0;
-  let worst = 0;
-  for (let y = 1; y < DETAIL_SIDE; y++)
-    for (let at = y * DETAIL_SIDE + 1; at < (y + 1) * DETAIL_SIDE; at++) {
-      const up = at - DETAIL_SIDE;
-      const spotA = a[at] + a[at - 1] + a[up] + a[up - 1];
-      const spotB = b[at] + b[at - 1] + b[up] + b[up - 1];
-      const gap = Math.abs((spotA - gain * spotB) / 4 - shift);
-      counts[gap < 255 ? gap | 0 : 255]++;
-      squares += gap * gap;
-      if (gap > worst) worst = gap;
-    }
-
-  const spots = (DETAIL_SIDE - 1) ** 2;
-  let typical = 0;
-  for (let seen = counts[0]; seen < spots / 2;) seen += counts[++typical];
-  return (
-    Math.sqrt(squares / spots) <= 1 + OVERALL_SHARE * toneA.contrast &&
-    worst <= SPOT_NOISE + SPOT_RATIO * typical
-  );
+  const { gaps, slips } = spotsOf(a, b, gain, shift);
+  for (const slip of slips) discount(gaps, slip);
+  return areSlight(gaps, toneA.contrast);
 };

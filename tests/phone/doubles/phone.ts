@@ -5,6 +5,16 @@ export interface LibraryFile {
   buffer: Uint8Array;
 }
 
+/** A photo or video that the library already holds. */
+export interface LibraryAsset extends LibraryFile {
+  video?: boolean;
+  inCloud?: boolean;
+  /** Left out under limited access. */
+  unshared?: boolean;
+  /** On an SD card, where old Android fails to delete. */
+  locked?: boolean;
+}
+
 export type Permission = 'undetermined' | 'granted' | 'limited' | 'denied';
 
 const fresh = () => ({
@@ -18,6 +28,12 @@ const fresh = () => ({
   pickerOpenings: 0,
   /** What the app has added to Photos. */
   photos: [] as LibraryFile[],
+  library: [] as LibraryAsset[],
+  /** The names fetched from iCloud. */
+  downloads: [] as string[],
+  /** Whether the user agrees when the system asks about deleting. */
+  allowsDeleting: true,
+  deletePrompts: 0,
   /** The files of each Share sheet. */
   sheets: [] as LibraryFile[][],
   /** Names that Photos refuses. */
