@@ -9,6 +9,8 @@ import { clamp } from '@/helpers/clamp';
 
 const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 
+const asSlid = (value: number): number => value;
+
 /** A number that can be slid or typed. `onSlide` follows the finger; `onChange` gets the result. */
 export const Slider = ({
   label,
@@ -19,7 +21,7 @@ export const Slider = ({
   step = 1,
   disabled = false,
   nudge = false,
-  snap = (slid) => slid,
+  snap = asSlid,
   onSlide,
   onChange,
 }: {

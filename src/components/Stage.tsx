@@ -5,6 +5,7 @@ import {
   Group,
   Picture,
 } from '@shopify/react-native-skia';
+import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { useEffect } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -12,7 +13,9 @@ import type { GestureType } from 'react-native-gesture-handler';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useDerivedValue } from 'react-native-reanimated';
+import { draggingAtom } from '@/atoms/editor';
 import { Wheel } from '@/components/Wheel';
+import { grow } from '@/helpers/geometry';
 import { usePreviewPatches } from '@/hooks/usePreviewPatches';
 import type { PreviewTiles } from '@/hooks/usePreviewTiles';
 import type { Viewport } from '@/hooks/useViewport';
@@ -22,6 +25,9 @@ import type { Layout } from '@/project/layoutProject';
 import type { Patches } from '@/project/marks/patchesOf';
 import { patchesOf } from '@/project/marks/patchesOf';
 import type { Project } from '@/project/schema';
+
+/** How many times its own length a fling may carry the sight before JavaScript has caught up. */
+const FLING = 2;
 
 /** A project that scrolls and zooms. `children` float over it, placed by the viewport's camera. */
 export const Stage = ({
@@ -64,12 +70,15 @@ export const Stage = ({
     sight.rect,
   );
 
+  const dragging = useAtomValue(draggingAtom);
+  const longSide = Math.max(sight.rect.width, sight.rect.height);
   const picture = createPicture((canvas) => {
     drawProject(canvas, project, layout, {
       tilesOf,
       drawPatches,
       scale,
       sight: sight.rect,
+      reach: grow(sight.rect, dragging ? 0 : FLING * longSide),
     });
     drawOver?.(canvas);
   });

@@ -23,7 +23,8 @@ export const useProjectViewport = (
   const { axis, width, height } = layout;
   const scene = { picture: { width, height }, window, margin: SPACE.lg };
   const breadth = axis === 'vertical' ? width : height;
-  const fitted = Math.min(fitZoom(scene, axis), WIDEST_START / breadth);
+  const across = fitZoom(scene, axis);
+  const fitted = Math.min(across, WIDEST_START / breadth);
   const first = layout.placed.find(({ item }) => item.id === startAt)?.rect ?? {
     x: 0,
     y: 0,

@@ -81,6 +81,8 @@ export interface Preview {
   scale: number;
   /** Marks outside this are left out. */
   sight: Rect;
+  /** Items outside this are left out. A fling may run ahead of `sight`. */
+  reach?: Rect;
 }
 
 /** Draws in canvas coordinates, from tiles that are at hand. */
@@ -88,7 +90,7 @@ export const drawProject = (
   canvas: SkCanvas,
   project: Project,
   layout: Layout,
-  { tilesOf, drawPatches, scale, sight }: Preview,
+  { tilesOf, drawPatches, scale, sight, reach }: Preview,
 ): void => {
   // In a layer, cutting the corners leaves what lies beneath the project alone.
   if (hasClearCorners(project)) canvas.saveLayer();
@@ -96,6 +98,7 @@ export const drawProject = (
   canvas.clipRect(grow(boundsOf(layout), 1 / scale), ClipOp.Intersect, false);
   drawBackdrop(canvas, project, layout);
   layout.placed.forEach((placed, index) => {
+    if (reach && !intersect(placed.rect, reach)) return;
     const tiles = tilesOf(placed);
     if (tiles.length === 0) return;
     canvas.save();

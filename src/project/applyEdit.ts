@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { oncePer } from '@/helpers/oncePer';
 import { layoutProject } from '@/project/layoutProject';
 import type { Arrangement } from '@/project/marks/followMark';
 import { followMark } from '@/project/marks/followMark';
@@ -13,17 +14,17 @@ const PLACING = [
   'frameStyle',
 ] as const;
 
-const arrangementOf = (project: Project): Arrangement => {
+const arrangementOf = oncePer((project: Project): Arrangement => {
   const layout = layoutProject(project);
   const byId = new Map(layout.placed.map((placed) => [placed.item.id, placed]));
   return { layout, spacing: project.spacing, byId };
-};
+});
 
 /** Makes an edit, and keeps every annotation on the content that it marks or hides. */
 export const applyEdit = (before: Project, edit: Edit): Project => {
   const after = edit(before);
-  const unmoved = PLACING.every((key) => isEqual(before[key], after[key]));
-  if (unmoved || after.annotations.length === 0) return after;
+  if (after.annotations.length === 0) return after;
+  if (PLACING.every((key) => isEqual(before[key], after[key]))) return after;
 
   const was = arrangementOf(before);
   const now = arrangementOf(after);

@@ -1,6 +1,7 @@
 import { LIMITS } from '@/constants';
 import type { Axis, Rect, Size } from '@/helpers/geometry';
 import { breadthOf, grow, lengthOf, onAxis } from '@/helpers/geometry';
+import { oncePer } from '@/helpers/oncePer';
 import { keptRect, unrotateRect } from '@/project/itemGeometry';
 import type { Item, Project } from '@/project/schema';
 
@@ -34,18 +35,22 @@ const BEZEL_SHARE = 0.06;
 export const overlapCap = (length: number, otherLength: number): number =>
   Math.floor(LIMITS.overlapShare * Math.min(length, otherLength));
 
-/** The one place where a project becomes rectangles. */
-export const layoutProject = (project: Project): Layout => {
+const shownPartOf = oncePer((item: Item): Pick<Placed, 'kept' | 'source'> => {
+  const kept = keptRect(item);
+  return { kept, source: unrotateRect(kept, item) };
+});
+
+const arrange = (project: Project): Layout => {
   const { layout: axis, spacing, borderWidth, frameStyle } = project;
-  const keptRects = project.items.map(keptRect);
-  const breadth = Math.min(...keptRects.map((kept) => breadthOf(kept, axis)));
+  const parts = project.items.map(shownPartOf);
+  const breadth = Math.min(...parts.map(({ kept }) => breadthOf(kept, axis)));
   const bezel = frameStyle === 'none' ? 0 : Math.ceil(BEZEL_SHARE * breadth);
   const margin = borderWidth + bezel;
 
   let end = margin - spacing;
   let previousLength = 0;
   const placed = project.items.map((item, index): Placed => {
-    const kept = keptRects[index];
+    const { kept, source } = parts[index];
     const scale = breadth / breadthOf(kept, axis);
     const length = Math.max(1, Math.round(lengthOf(kept, axis) * scale));
     const maxOverlap = overlapCap(length, previousLength);
@@ -61,7 +66,7 @@ export const layoutProject = (project: Project): Layout => {
         axis,
       ),
       kept,
-      source: unrotateRect(kept, item),
+      source,
       scale,
       overlap,
       maxOverlap,
@@ -75,6 +80,23 @@ export const layoutProject = (project: Project): Layout => {
   const body = grow(content, borderWidth);
   const { width, height } = grow(content, margin);
   return { axis, width, height, body, content, placed };
+};
+
+const SHAPING = ['layout', 'spacing', 'borderWidth', 'frameStyle'] as const;
+/** A drag's step asks for the project before and after it, each with and without its spacing. */
+const KEPT_LAYOUTS = 4;
+
+const layoutsOf = oncePer<Item[], Map<string, Layout>>(() => new Map());
+
+/** The one place where a project becomes rectangles. Projects that are arranged alike share the result. */
+export const layoutProject = (project: Project): Layout => {
+  const known = layoutsOf(project.items);
+  const key = SHAPING.map((name) => project[name]).join();
+  const layout = known.get(key) ?? arrange(project);
+  known.delete(key);
+  known.set(key, layout);
+  if (known.size > KEPT_LAYOUTS) known.delete([...known.keys()][0]);
+  return layout;
 };
 
 /** The part of an item that the next one does not cover. */

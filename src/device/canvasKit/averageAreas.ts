@@ -39,17 +39,33 @@ const tapsFor = (offset: number, length: number, count: number): Taps => {
 const pack = (even: number, odd: number): number =>
   ((even >>> 8) & LANES) | (odd & ~LANES);
 
-const addRow = (sums: Int32Array, row: Int32Array, weight: number): void => {
-  for (let x = 0, at = 0; x < row.length; x++, at += 2) {
-    const word = row[x];
-    sums[at] += Math.imul(word & LANES, weight);
-    sums[at + 1] += Math.imul((word >>> 8) & LANES, weight);
-  }
-};
-
-const packRow = (sums: Int32Array, row: Int32Array): void => {
-  for (let x = 0, at = 0; x < row.length; x++, at += 2) {
-    row[x] = pack(sums[at], sums[at + 1]);
+/** Fills `output` with the weighed mean of the rows of `words` from the word `start` on. */
+const blendRows = (
+  words: Int32Array,
+  start: number,
+  weights: Int32Array,
+  output: Int32Array,
+): void => {
+  const width = output.length;
+  const count = weights.length;
+  for (let x = 0; x < width; x++) {
+    const top = words[start + x];
+    let at = start + x + width;
+    let tap = 1;
+    // Most of a screenshot is flat, and the mean of equal pixels needs no arithmetic.
+    for (; tap < count && words[at] === top; tap++) at += width;
+    if (tap === count) {
+      output[x] = top;
+      continue;
+    }
+    let even = HALF;
+    let odd = HALF;
+    for (tap = 0, at = start + x; tap < count; tap++, at += width) {
+      const word = words[at];
+      even = (even + Math.imul(word & LANES, weights[tap])) | 0;
+      odd = (odd + Math.imul((word >>> 8) & LANES, weights[tap])) | 0;
+    }
+    output[x] = pack(even, odd);
   }
 };
 
@@ -84,18 +100,18 @@ export const averageAreas = (
   );
   const keepsColumns =
     source.width === output.width && across.starts.at(-1) === output.width;
-  const sums = new Int32Array(2 * source.width);
   const blended = new Int32Array(source.width);
 
   for (let y = 0; y < output.height; y++) {
     let row = rowOf(source, first[y]);
     const count = starts[y + 1] - starts[y];
     if (count > 1) {
-      sums.fill(HALF);
-      for (let tap = 0; tap < count; tap++) {
-        addRow(sums, rowOf(source, first[y] + tap), weights[starts[y] + tap]);
-      }
-      packRow(sums, blended);
+      blendRows(
+        source.words,
+        first[y] * source.width,
+        weights.subarray(starts[y], starts[y + 1]),
+        blended,
+      );
       row = blended;
     }
     if (keepsColumns) rowOf(output, y).set(row);

@@ -32,17 +32,26 @@ export const resample = async (
 
   for (const { from, to } of bandsOf(area, { width, height }, BAND_PIXELS)) {
     const read = roundOut(from);
-    // Screenshots often have an alpha channel and no use for it, and premultiplying is slow.
-    let words = wordsOf(readRgba(image, read, stored));
-    if (stored !== AlphaType.Opaque && !isOpaque(words)) {
-      alphaType = AlphaType.Premul;
-      words = wordsOf(readRgba(image, read, alphaType));
-    }
-    averageAreas(
-      { ...read, words },
-      { ...from, x: from.x - read.x, y: from.y - read.y },
-      { ...to, words: wordsOf(bytes).subarray(to.y * width) },
+    const words = wordsOf(bytes).subarray(
+      to.y * width,
+      (to.y + to.height) * width,
     );
+    const fill = (readAs: AlphaType): void =>
+      averageAreas(
+        { ...read, words: wordsOf(readRgba(image, read, readAs)) },
+        { ...from, x: from.x - read.x, y: from.y - read.y },
+        { ...to, words },
+      );
+    // Screenshots often have an alpha channel and no use for it, and premultiplying is slow.
+    fill(alphaType === AlphaType.Opaque ? stored : alphaType);
+    if (
+      alphaType === AlphaType.Opaque &&
+      stored !== AlphaType.Opaque &&
+      !isOpaque(words)
+    ) {
+      alphaType = AlphaType.Premul;
+      fill(alphaType);
+    }
   }
 
   const result = Skia.Image.MakeImage(

@@ -9,10 +9,16 @@ import {
   intersect,
   onAxis,
 } from '@/helpers/geometry';
+import { oncePer } from '@/helpers/oncePer';
 import { cropRect, rotateRect } from '@/project/itemGeometry';
 import type { Placed } from '@/project/layoutProject';
 import { layoutProject, uncoveredRect } from '@/project/layoutProject';
-import { runAround, toCanvas, toSource } from '@/project/marks/placement';
+import {
+  runAround,
+  spanReaching,
+  toCanvas,
+  toSource,
+} from '@/project/marks/placement';
 import type { Cover, Project } from '@/project/schema';
 
 /** Says whether the seam before `later` carries a cover of `holder` across. */
@@ -32,8 +38,17 @@ const add = (covers: Cover[], cover: Cover): void => {
   if (!covers.some(known)) covers.push(cover);
 };
 
-const usersOf = ({ assetPath }: Cover, placed: Placed[]): Placed[] =>
-  placed.filter(({ item }) => item.assetPath === assetPath);
+const byFile = oncePer((placed: Placed[]): Map<string, Placed[]> => {
+  const users = new Map<string, Placed[]>();
+  for (const one of placed) {
+    const { assetPath } = one.item;
+    users.set(assetPath, [...(users.get(assetPath) ?? []), one]);
+  }
+  return users;
+});
+
+export const usersOf = ({ assetPath }: Cover, placed: Placed[]): Placed[] =>
+  byFile(placed).get(assetPath) ?? [];
 
 /** Adds the copies of each cover's content that linked neighbours hold, shown or not. */
 export const spread = (
@@ -45,9 +60,12 @@ export const spread = (
   for (const cover of covers.filter(({ onBar }) => !onBar)) {
     for (const holder of usersOf(cover, placed)) {
       const onCanvas = toCanvas(cover.rect, holder);
-      for (const other of runAround(placed, holder.item.order, (later) =>
-        linked(later, cover, holder),
-      )) {
+      const [first, last] = spanReaching(onCanvas, placed, holder.item.order);
+      const isLinked = (later: Placed): boolean =>
+        later.item.order > first &&
+        later.item.order <= last &&
+        linked(later, cover, holder);
+      for (const other of runAround(placed, holder.item.order, isLinked)) {
         const rect = toSource(onCanvas, other);
         if (intersect(rect, boundsOf(other.item)))
           add(all, { assetPath: other.item.assetPath, rect });

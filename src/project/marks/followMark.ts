@@ -45,6 +45,20 @@ const moved = (mark: Annotation, from: Placed, to: Placed): Annotation => {
   const zoom = to.scale / from.scale;
   const turn = ((to.item.rotation - from.item.rotation + 360) %
     360) as Item['rotation'];
+  // Most items only shift in an edit, and a drag carries every mark at each step.
+  if (
+    zoom === 1 &&
+    from.kept === to.kept &&
+    from.rect.width === to.rect.width &&
+    from.rect.height === to.rect.height
+  ) {
+    const shifted = {
+      ...rect,
+      x: rect.x + (to.rect.x - from.rect.x),
+      y: rect.y + (to.rect.y - from.rect.y),
+    };
+    return { ...mark, geometry: { ...mark.geometry, rect: shifted } };
+  }
   const carried = toCanvas(toSource(rect, from), to);
   const { x, y } = centreOf(carried);
   const size = { width: rect.width * zoom, height: rect.height * zoom };
@@ -93,10 +107,11 @@ export const followMark = (
 
   const carried = moved(mark, from, to);
   const now = carried.geometry.rect;
-  const page = samePage(to, after.layout, after.spacing);
   const host = contains(to.rect, centreOf(now))
     ? to
-    : (page.find((other) => contains(other.rect, centreOf(now))) ?? to);
+    : (samePage(to, after.layout, after.spacing).find((other) =>
+        contains(other.rect, centreOf(now)),
+      ) ?? to);
   const wasOnContent = mark.hidden || intersect(rect, home.rect) !== null;
   return {
     ...carried,

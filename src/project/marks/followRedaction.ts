@@ -3,18 +3,25 @@ import type { Rect } from '@/helpers/geometry';
 import { boxAround, cornersOf, grow, intersect } from '@/helpers/geometry';
 import type { Layout } from '@/project/layoutProject';
 import { uncoveredRect } from '@/project/layoutProject';
-import { carries, joined, spread, withBarCopies } from '@/project/marks/covers';
+import {
+  carries,
+  joined,
+  spread,
+  usersOf,
+  withBarCopies,
+} from '@/project/marks/covers';
 import { toCanvas } from '@/project/marks/placement';
 import type { Annotation, Cover, Project } from '@/project/schema';
 
 /** Where covers show on the canvas. */
 export const shownParts = (covers: Cover[], layout: Layout): Rect[] =>
-  covers.flatMap(({ assetPath, rect }) =>
-    layout.placed.flatMap((placed, index) =>
-      placed.item.assetPath === assetPath
-        ? (intersect(toCanvas(rect, placed), uncoveredRect(layout, index)) ??
-          [])
-        : [],
+  covers.flatMap((cover) =>
+    usersOf(cover, layout.placed).flatMap(
+      (placed) =>
+        intersect(
+          toCanvas(cover.rect, placed),
+          uncoveredRect(layout, placed.item.order),
+        ) ?? [],
     ),
   );
 

@@ -1,4 +1,5 @@
 import type { Rect } from '@/helpers/geometry';
+import { oncePer } from '@/helpers/oncePer';
 import { carries, joined, spread } from '@/project/marks/covers';
 import type { Project, RedactMode } from '@/project/schema';
 
@@ -14,7 +15,7 @@ export interface Patch {
 export type Patches = ReadonlyMap<string, Patch[]>;
 
 /** Every stored cover, and the copies that the seams imply as they stand now. */
-export const patchesOf = (project: Project): Patches => {
+export const patchesOf = oncePer((project: Project): Patches => {
   const patches = new Map<string, Patch[]>();
   let placed;
   for (const { id, redactMode: mode, covers } of project.annotations) {
@@ -28,4 +29,4 @@ export const patchesOf = (project: Project): Patches => {
     }
   }
   return patches;
-};
+});

@@ -1,5 +1,6 @@
 import type { Rect } from '@/helpers/geometry';
-import { mapRect } from '@/helpers/geometry';
+import { boundsOf, grow, mapRect } from '@/helpers/geometry';
+import { oncePer } from '@/helpers/oncePer';
 import { rotateRect, unrotateRect } from '@/project/itemGeometry';
 import type { Placed } from '@/project/layoutProject';
 
@@ -12,6 +13,30 @@ export const toCanvas = (
   rect: Rect,
   { item, kept, rect: onCanvas }: Placed,
 ): Rect => mapRect(rotateRect(rect, item, item.rotation), kept, onCanvas);
+
+/** Where each item's whole source would lie on the canvas, with a pixel to spare. */
+const reachesOf = oncePer((placed: Placed[]): Rect[] =>
+  placed.map((one) => grow(toCanvas(boundsOf(one.item), one), 1)),
+);
+
+/** The first and last index, `around` included, of the items whose sources may reach into a rectangle of the canvas. */
+export const spanReaching = (
+  { x, y, width, height }: Rect,
+  placed: Placed[],
+  around: number,
+): [number, number] => {
+  const reaches = reachesOf(placed);
+  const misses = (reach: Rect): boolean =>
+    reach.y > y + height ||
+    reach.y + reach.height < y ||
+    reach.x > x + width ||
+    reach.x + reach.width < x;
+  let first = 0;
+  let last = placed.length - 1;
+  while (first < around && misses(reaches[first])) first++;
+  while (last > around && misses(reaches[last])) last--;
+  return [first, last];
+};
 
 /** The items joined to the one at `index` by an unbroken chain of seams that pass `linked`, itself included. */
 export const runAround = (
