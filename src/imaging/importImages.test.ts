@@ -146,6 +146,40 @@ it('names each bad file, brings in the rest in order, and deletes the picked cop
   expect(picks.filter(({ uri }) => existsSync(uri))).toEqual([]);
 });
 
+it('refuses a file that is garbled in the middle', async () => {
+  const noise = sharp({
+    create: {
+      width: 700,
+      height: 700,
+      channels: 3,
+      noise: { type: 'gaussian', sigma: 60 },
+    },
+  });
+  const png = await noise.png().toBuffer();
+  const jpeg = await noise.jpeg({ progressive: true }).toBuffer();
+  const garbled = (file, bytes) => {
+    const copy = Buffer.from(file);
+    copy.set(bytes, file.length >> 1);
+    return copy;
+  };
+  const { assets, failures } = await importImages(
+    await picked({
+      'sound.png': png,
+      'sound.jpg': jpeg,
+      'bit.png': garbled(png, [png[png.length >> 1] ^ 1]),
+      'hole.png': garbled(png, Buffer.alloc(512)),
+      'marker.jpg': garbled(jpeg, [0, 0xff, 0x41]),
+    }),
+    unattended,
+  );
+  expect(assets).toHaveLength(2);
+  expect(failures).toEqual(
+    ['bit.png', 'hole.png', 'marker.jpg'].map(
+      (name) => `${name}: The file is damaged or incomplete.`,
+    ),
+  );
+});
+
 it.each(['Cancelled', 'Not enough space'])(
   'leaves no files after "%s"',
   async (cause) => {

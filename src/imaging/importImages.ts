@@ -6,6 +6,7 @@ import { messageOf } from '@/helpers/messageOf';
 import { NotEnoughSpace } from '@/helpers/NotEnoughSpace';
 import { removeAssets } from '@/imaging/removeAssets';
 import { storeImage } from '@/imaging/storeImage';
+import { verifyChecksums } from '@/imaging/verifyChecksums';
 import type { Asset } from '@/project/schema';
 
 export interface Imported {
@@ -32,7 +33,9 @@ export const importImages = async (
   try {
     for (const [index, { uri, name }] of files.entries()) {
       try {
-        assets.push(await storeImage(await readPicked(uri)));
+        const bytes = await readPicked(uri);
+        await verifyChecksums(bytes);
+        assets.push(await storeImage(bytes));
       } catch (error) {
         if (error instanceof NotEnoughSpace) throw error;
         failures.push(`${name}: ${messageOf(error)}`);

@@ -15,5 +15,7 @@ export interface Header extends Size {
   lossless?: boolean;
   /** The same image without its location and other notes, or null if the file is cut short. */
   cleaned: () => Uint8Array | null;
+  /** The picture's data, in parts that each end with their own CRC-32. */
+  checksummed?: () => Uint8Array[];
   colours?: () => ColourTag | null;
 }

@@ -62,6 +62,10 @@ export const readPng = (bytes: Uint8Array): Header => {
               .map(({ whole }) => whole),
           ])
         : null,
+    checksummed: () =>
+      chunks
+        .filter(({ type }) => type === 'IDAT')
+        .map(({ whole }) => whole.subarray(4)),
     colours: () => {
       const icc = dataOf('iCCP');
       // The profile follows its name, a zero and a byte for the compression method.
