@@ -38,6 +38,8 @@ const write = (folder: Directory, name: string, bytes: Uint8Array): File => {
   try {
     folder.create({ intermediates: true, idempotent: true });
     file.write(bytes);
+    // Android writes as much as fits, and says nothing of the rest.
+    if (file.size !== bytes.length) throw new NotEnoughSpace();
   } catch (error) {
     discard(file);
     rethrowWriteError(error);

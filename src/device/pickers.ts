@@ -9,6 +9,7 @@ import {
 import { getPermissionsAsync } from 'expo-media-library';
 import { PermissionStatus } from 'expo';
 import type { PickedFile } from '@/device/types';
+import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
 
 const pick = async (type: MediaType, limit: number): Promise<PickedFile[]> => {
   const { assets } = await launchImageLibraryAsync({
@@ -21,7 +22,7 @@ const pick = async (type: MediaType, limit: number): Promise<PickedFile[]> => {
     preferredAssetRepresentationMode:
       UIImagePickerPreferredAssetRepresentationMode.Current,
     shouldDownloadFromNetwork: true,
-  });
+  }).catch(rethrowWriteError);
   return (assets ?? []).map(({ uri, fileName }, index) => ({
     uri,
     name: fileName ?? `Item ${index + 1}`,

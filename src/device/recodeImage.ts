@@ -1,6 +1,6 @@
 import type { ImageRef } from 'expo-image-manipulator';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { readUri, removeTemp, writeTemp } from '@/device/files';
+import { needRoomFor, readUri, removeTemp, writeTemp } from '@/device/files';
 import type { Recoding } from '@/device/Recoding';
 import type { Size } from '@/helpers/geometry';
 
@@ -38,6 +38,8 @@ export const recodeImage = async (
         compress: quality,
       });
       temps.push(uri);
+      // On a full disk Android leaves a part of the file, and reports no failure.
+      needRoomFor(0);
       results.push(await readUri(uri));
     }
     return results;

@@ -16,6 +16,16 @@ export const loadProject = (
 ): Promise<Project | DamagedProject | null> =>
   inTurn(() => projectStore.get(id));
 
+/** Removes a record and gives what it held. A save that is under way cannot bring it back. */
+export const takeRecord = (
+  id: string,
+): Promise<Project | DamagedProject | null> =>
+  inTurn(async () => {
+    const entry = await projectStore.get(id);
+    await projectStore.remove(id);
+    return entry;
+  });
+
 /** Runs `work` on the stored record, unless the project has been deleted meanwhile. */
 const withStored = (
   id: string,
@@ -23,7 +33,10 @@ const withStored = (
 ): Promise<void> =>
   inTurn(async () => {
     const stored = await projectStore.get(id);
-    if (stored && !('damaged' in stored)) await work(stored);
+    if (!stored) return;
+    if ('damaged' in stored)
+      throw new Error("The saved project can't be read.");
+    await work(stored);
   });
 
 const saveWithThumbnail = async (

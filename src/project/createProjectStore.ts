@@ -25,6 +25,8 @@ type Entry = Project | DamagedProject;
 
 const PROJECT_PREFIX = 'project:';
 const SETTINGS_KEY = 'settings';
+/** In characters. Android writes a record of over 2 MB, and can then never read it. */
+const LONGEST_RECORD = 1_800_000;
 
 // Damaged records have no date, and come last.
 const timeOf = (entry: Entry): number =>
@@ -52,6 +54,24 @@ export const createProjectStore = (storage: TextStorage): WatchedStore => {
     }
   };
 
+  /** After a failed write iOS goes on serving the new text from memory, so the old is put back. */
+  const replace = async (
+    key: string,
+    text: string,
+    old: Project | null,
+  ): Promise<void> => {
+    try {
+      await storage.setItem(key, text);
+    } catch (error) {
+      await Promise.allSettled([
+        old
+          ? storage.setItem(key, JSON.stringify(old))
+          : storage.removeItem(key),
+      ]);
+      throw error;
+    }
+  };
+
   return {
     list: () =>
       inTurn(async () => {
@@ -76,7 +96,9 @@ export const createProjectStore = (storage: TextStorage): WatchedStore => {
         if (stored && 'damaged' in stored)
           throw new Error("Can't save over a damaged project.");
         const text = JSON.stringify(checked.data);
-        await storage.setItem(PROJECT_PREFIX + project.id, text);
+        if (text.length > LONGEST_RECORD)
+          throw new Error('This project has too many annotations to save.');
+        await replace(PROJECT_PREFIX + project.id, text, stored);
       }),
     remove: (id) => change(() => storage.removeItem(PROJECT_PREFIX + id)),
     getSettings: () =>
