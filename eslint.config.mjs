@@ -1,5 +1,6 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** Each layer may import only from those after it. */
@@ -48,6 +49,51 @@ const layerRules = LAYERS.map((layer, index) => ({
     ],
   },
 }));
+
+/** What React Native and Expo add to the language's own globals. */
+const ON_PHONES =
+  /^((set|clear)(Timeout|Interval)|(request|cancel)AnimationFrame|queueMicrotask|Abort(Controller|Signal)|URL|URLSearchParams|Text(En|De)coder|console|performance|require)$/;
+
+const NOT_ON_PHONES =
+  'Hermes may lack this. Only .web and .node twins can use it.';
+
+/** The web build and the tests have all of these, so only a phone would show the fault. */
+const phoneRules = {
+  files: ['src/**/*.{ts,tsx}'],
+  ignores: [
+    '**/*.{test,web,node}.*',
+    'src/device/{canvasKit,ffmpeg,ocr/page}/**',
+    'src/device/frames/copyFrame.ts',
+  ],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...Object.keys({ ...globals.browser, ...globals.node })
+        .filter((name) => !ON_PHONES.test(name))
+        .concat(
+          'Atomics',
+          'FinalizationRegistry',
+          'Iterator',
+          'SharedArrayBuffer',
+        )
+        .map((name) => ({ name, message: NOT_ON_PHONES })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...'toSorted toReversed toSpliced throwIfAborted isWellFormed toWellFormed isSubsetOf isSupersetOf isDisjointFrom symmetricDifference toBase64 toHex'
+        .split(' ')
+        .map((property) => ({ property, message: NOT_ON_PHONES })),
+      ...'Array.fromAsync Object.groupBy Map.groupBy Promise.withResolvers Promise.try RegExp.escape Intl.Segmenter Intl.ListFormat Intl.PluralRules Intl.RelativeTimeFormat Intl.DisplayNames'
+        .split(' ')
+        .map((name) => name.split('.'))
+        .map(([object, property]) => ({
+          object,
+          property,
+          message: NOT_ON_PHONES,
+        })),
+    ],
+  },
+};
 
 export default defineConfig(
   globalIgnores([
@@ -100,8 +146,15 @@ export default defineConfig(
           selector: 'TSAsExpression > TSAsExpression',
           message: 'No double casts.',
         },
+        {
+          selector:
+            'CallExpression[callee.property.name="saveLayer"][arguments.length>1]',
+          message:
+            'Native Skia reads these bounds after freeing them. Clip first instead.',
+        },
       ],
     },
   },
   layerRules,
+  phoneRules,
 );
