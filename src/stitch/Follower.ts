@@ -1,4 +1,5 @@
 import type { Axis } from '@/helpers/geometry';
+import { checkedStep } from './checkedStep';
 import { compareStrips, QUICK, type Comparison } from './compareStrips';
 import type { Changes } from './findChanges';
 import type { Frame } from './Frame';
@@ -56,7 +57,7 @@ export class Follower {
     const context = { gap, canSplit, speed, wholeRows, viewport, animated };
     let axis = frame.has(this.track.axis) ? this.track.axis : 'vertical';
     const comparison = await this.compare(frame, axis);
-    let step = judgeStep(comparison, context);
+    let step = await checkedStep(comparison, context, this.pace);
     const across = otherAxis(axis);
     const unplaced =
       step.kind !== 'still' &&

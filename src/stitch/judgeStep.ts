@@ -55,6 +55,10 @@ const DEEPEST_PIN = 0.2;
 /** In screens a second. */
 const FASTEST_PAN = 0.2;
 const FLAWLESS = 0.015;
+/** Enough for a shift that both fits best and keeps the speed. */
+const NEARLY_FLAWLESS = 0.03;
+/** A move explains at least this share of what changed, where the rest of the page stood still. */
+const EXPLAINED = 0.5;
 
 const lengthOf = ({ from, to }: Span): number => to - from;
 
@@ -79,9 +83,12 @@ const likeliest = (
     return off(best) < surprise * changes.screen ? best : undefined;
   }
   // Rows that are truly alike leave only the speed to go by.
-  if (canSplit || gap > INSTANT || doubtOf(best) > FLAWLESS) return undefined;
+  if (canSplit || gap > INSTANT) return undefined;
   const [nearest, next] = [best, ...rivals].sort((a, b) => off(a) - off(b));
-  return 3 * off(nearest) < off(next) ? nearest : undefined;
+  const allowed = nearest === best ? NEARLY_FLAWLESS : FLAWLESS;
+  return doubtOf(best) <= allowed && 3 * off(nearest) < off(next)
+    ? nearest
+    : undefined;
 };
 
 /** A video moves by fractions where the page never has, or drifts below rows that used to scroll. */
@@ -96,19 +103,28 @@ const isVideo = (
     from > viewport.from + DEEPEST_PIN &&
     Math.abs(shift) < FASTEST_PAN * screen * gap);
 
+/** A little noise on a page that stood still can match among look-alike rows. */
+export const isChance = (
+  { hits }: Evidence,
+  { held, count }: Changes,
+): boolean => held.among && hits < EXPLAINED * count;
+
 export const judgeStep = (comparison: Comparison, context: Context): Step => {
   const { count, held, from, to, screen, backdrop } = comparison.changes;
   const { canSplit, gap, viewport, animated } = context;
   if (count === 0) return { kind: 'still' };
   const span = { from, to };
+  const unlikely = (evidence: Evidence): boolean =>
+    gap <= INSTANT && isChance(evidence, comparison.changes);
   const fits = (evidence: Evidence): boolean =>
-    !isVideo(evidence, comparison.changes, context);
+    !isVideo(evidence, comparison.changes, context) && !unlikely(evidence);
   const { sure, possible } = comparison;
   const fitting = { ...comparison, possible: possible.filter(fits) };
   const evidence =
     sure && fits(sure)
       ? sure
-      : (likeliest(fitting, context) ?? (canSplit ? undefined : sure));
+      : (likeliest(fitting, context) ??
+        (canSplit || (sure && unlikely(sure)) ? undefined : sure));
   if (evidence && Math.round(evidence.shift) === 0)
     return { kind: 'changed', span };
   if (evidence) {
