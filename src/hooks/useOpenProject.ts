@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 import { historyAtom, openProjectAtom } from '@/atoms/editor';
@@ -13,9 +14,11 @@ export const useOpenProject = (
   const store = useStore();
   const project = useAtomValue(openProjectAtom);
   const [problem, setProblem] = useState<string | null>(null);
+  // An import that ends can open its project over this one, which must then be loaded again.
+  const focused = useIsFocused();
 
   useEffect(() => {
-    if (store.get(historyAtom)?.present.id === id) return;
+    if (!focused || store.get(historyAtom)?.present.id === id) return;
     let wanted = true;
     loadProject(id).then(
       (stored) => {
@@ -30,7 +33,7 @@ export const useOpenProject = (
     return () => {
       wanted = false;
     };
-  }, [id, store]);
+  }, [id, store, focused]);
 
   return { project: project?.id === id ? project : null, problem };
 };
