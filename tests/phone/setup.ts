@@ -6,6 +6,7 @@ import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
 } from 'react-native-reanimated';
+import { supplySystemFonts } from '../support/systemFonts';
 import { phone, resetPhone } from './doubles/phone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -31,6 +32,8 @@ jest.mock('react-native-worklets', () => ({
 
 // It would warn that no scroll view has a native node.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+supplySystemFonts();
 
 configure({ asyncUtilTimeout: 45_000 });
 
