@@ -1,0 +1,156 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { act, fireEvent } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
+import { listStored, removeStored, writeStored } from '@/device/files';
+import { projectStore } from '@/device/projectStore';
+import { saveProject } from '@/imaging/saveProject';
+import { storeImage } from '@/imaging/storeImage';
+import { createProject } from '@/project/createProject';
+import { makePlain } from '../support/screenshots';
+import {
+  cachedFiles,
+  launch,
+  layOutEditor,
+  phone,
+  press,
+  screen,
+  waitFor,
+} from './harness';
+
+const shots = () =>
+  Promise.all(['red', 'blue'].map((colour) => makePlain(colour, 64, 96)));
+
+const stored = async (name = 'Chat') => {
+  const assets = [];
+  for (const { buffer } of await shots())
+    assets.push(await storeImage(new Uint8Array(buffer)));
+  return saveProject(createProject('photos', assets, { name }));
+};
+
+const pressTwice = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+};
+
+const back = () => act(async () => router.back());
+const settle = () => new Promise((resolve) => setTimeout(resolve, 1000));
+
+// The launch sweep runs once a process, so this test comes first.
+test('a launch clears stray files and keeps the rest', async () => {
+  await stored();
+  const kept = await listStored();
+  await writeStored('stray.png', new Uint8Array(9));
+  await launch();
+  await screen.findByText('Chat');
+  await waitFor(async () => expect(await listStored()).toEqual(kept));
+});
+
+test('double taps make one project, one screen and one photo', async () => {
+  await launch();
+  phone.taps = await shots();
+  await pressTwice('New from photos');
+  await layOutEditor();
+  expect(phone.pickerOpenings).toBe(1);
+  await back();
+
+  await pressTwice(/^Photos, /);
+  await layOutEditor();
+  await pressTwice('Export');
+  await pressTwice('Save to Photos');
+  await screen.findByText('Saved to Photos');
+  await back();
+  await back();
+  await pressTwice('Settings');
+  await back();
+  expect(router.canGoBack()).toBe(false);
+  expect(phone.photos).toHaveLength(1);
+  expect(await projectStore.list()).toHaveLength(1);
+});
+
+test('a project opened during an import is still there on the way back', async () => {
+  await stored();
+  await launch();
+  phone.taps = [...(await shots()), await makePlain('green', 64, 96)];
+  await screen.findByText('Chat');
+  await press('New from photos');
+  await press(/^Chat/);
+  await screen.findByRole('button', { name: 'Image 3' });
+  await back();
+  await screen.findByRole('button', { name: 'Image 2' });
+  expect(screen.queryByRole('button', { name: 'Image 3' })).toBeNull();
+});
+
+test('leaving Export while it works saves nothing and leaves nothing', async () => {
+  await launch(`/project/${(await stored()).id}/export`);
+  await press('Save to Photos');
+  await back();
+  await settle();
+  expect([phone.photos, phone.sheets, cachedFiles()]).toEqual([[], [], []]);
+});
+
+test('cancelling an import leaves nothing', async () => {
+  await launch();
+  phone.taps = Array(20).fill((await shots())[0]);
+  await press('New from photos');
+  await press('Cancel');
+  await settle();
+  expect(await projectStore.list()).toEqual([]);
+  expect([await listStored(), cachedFiles()]).toEqual([[], []]);
+});
+
+test('a damaged record hides no other, and is kept as it is', async () => {
+  const { id } = await stored('Broken');
+  await stored('Sound');
+  await AsyncStorage.setItem(`project:${id}`, '{"version":1,"id"');
+  await launch(`/project/${id}`);
+  await screen.findByText(/damaged and can’t be opened/);
+  await press('Back to projects');
+  await screen.findByText('Sound');
+  await screen.findByText('Damaged project');
+  expect(await AsyncStorage.getItem(`project:${id}`)).toBe('{"version":1,"id"');
+});
+
+test.each([
+  ['missing', removeStored, /is missing/],
+  ['empty', (path) => writeStored(path, new Uint8Array()), /damaged/],
+])(
+  'a stored image that is %s is reported, and stops the export',
+  async (_, spoil, message) => {
+    const { id, items } = await stored();
+    await spoil(items[1].assetPath);
+    await launch(`/project/${id}`);
+    await layOutEditor();
+    await screen.findByText(message);
+    await press('Export');
+    await press('Save to Photos');
+    await screen.findByText(message);
+    expect(phone.photos).toEqual([]);
+  },
+);
+
+if (process.env.EXPO_OS === 'android')
+  test('the back button leaves the selected image, then the Editor', async () => {
+    const handlers = [];
+    jest
+      .spyOn(BackHandler, 'addEventListener')
+      .mockImplementation((_, handler) => {
+        handlers.unshift(handler);
+        return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+      });
+    const pressBack = () =>
+      act(async () => [...handlers].some((handler) => handler()));
+    await launch(`/project/${(await stored()).id}`);
+    await layOutEditor();
+    await press('Image 1');
+    await screen.findByRole('button', { name: 'Done' });
+
+    await pressBack();
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
+    await pressBack();
+    await screen.findByRole('button', { name: 'New from photos' });
+  });
