@@ -43,9 +43,10 @@ export const makeChatShot = (seed: number) => {
 export const albumOf = (files: AlbumTestFile[]) => {
   const bytesRead = new Map<string, number>();
   const kept = new Map<string, string>();
+  const bytesAt = (id: string) =>
+    files.find(({ name }) => name === id)?.buffer ?? new Uint8Array();
   const take = (id: string, start = 0, length = Infinity) => {
-    const file = files.find(({ name }) => name === id);
-    const part = file.buffer.subarray(start, start + length);
+    const part = bytesAt(id).subarray(start, start + length);
     bytesRead.set(id, (bytesRead.get(id) ?? 0) + part.length);
     return part;
   };
@@ -62,7 +63,7 @@ export const albumOf = (files: AlbumTestFile[]) => {
       })),
     locate: async ({ id }) => ({
       uri: id,
-      bytes: files.find(({ name }) => name === id).buffer.length,
+      bytes: bytesAt(id).length,
     }),
     read: async ({ id }, start, length) => take(id, start, length),
     digest: async ({ id }) => createHash('md5').update(take(id)).digest('hex'),

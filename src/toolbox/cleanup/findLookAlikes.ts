@@ -17,7 +17,7 @@ import type { Finder, Search } from '@/toolbox/cleanup/Search';
 import { DETAIL_SIDE, showSame } from '@/toolbox/cleanup/showSame';
 
 /** Hundreds of one app's screenshots can share a hash, so only the closest get a finer look. */
-const MAX_TRIES = 4;
+const MAX_TRIES = 16;
 const ASPECT_SLACK = 0.05;
 /** 16 kB each. */
 const DETAILS_HELD = 1000;

@@ -73,7 +73,9 @@ const discount = (gaps: Float32Array, slip: Float32Array): void => {
   for (let i = 0; i < gaps.length; i++) gaps[i] -= share * slip[i];
 };
 
-const areSlight = (gaps: Float32Array, contrast: number): boolean => {
+const measure = (
+  gaps: Float32Array,
+): { typical: number; overall: number; worst: number } => {
   const counts = new Uint32Array(256);
   let squares = 0;
   let worst = 0;
@@ -85,10 +87,7 @@ const areSlight = (gaps: Float32Array, contrast: number): boolean => {
   }
   let typical = 0;
   for (let seen = counts[0]; seen < gaps.length / 2;) seen += counts[++typical];
-  return (
-    Math.sqrt(squares / gaps.length) <= 1 + OVERALL_SHARE * contrast &&
-    worst <= SPOT_NOISE + SPOT_RATIO * typical
-  );
+  return { typical, overall: Math.sqrt(squares / gaps.length), worst };
 };
 
 /**
@@ -103,6 +102,11 @@ export const showSame = (a: Uint8Array, b: Uint8Array): boolean => {
   if (Math.max(gain, 1 / gain) > MAX_GAIN) return false;
   const shift = toneA.mean - gain * toneB.mean;
   const { gaps, slips } = spotsOf(a, b, gain, shift);
+  const { typical } = measure(gaps);
   for (const slip of slips) discount(gaps, slip);
-  return areSlight(gaps, toneA.contrast);
+  const { overall, worst } = measure(gaps);
+  return (
+    overall <= 1 + OVERALL_SHARE * toneA.contrast &&
+    worst <= SPOT_NOISE + SPOT_RATIO * typical
+  );
 };
