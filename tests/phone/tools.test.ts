@@ -16,6 +16,7 @@ import {
   RED,
   turnedPhoto,
 } from '../support/toolFiles';
+import { compressor } from './doubles/react-native-compressor';
 import {
   cachedFiles,
   choose,
@@ -178,9 +179,10 @@ test('a compressed video keeps its sound and orientation, and loses its location
 });
 
 test('cancelling a video leaves no file', async () => {
+  jest.replaceProperty(compressor, 'endless', true);
   await open('compress', 'Choose videos', [cameraClip()]);
   await press('Compress');
-  await screen.findByText(/^(30|60)%$/);
+  await screen.findByText('30%');
   await press('Cancel');
   await screen.findByRole('button', { name: 'Compress' });
   await expectNothingLeft();

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   hint: {
     position: 'absolute',
     bottom: SPACE.sm,
-    alignSelf: 'center',
+    left: SPACE.sm,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sm,

@@ -2,7 +2,10 @@ import { File, Paths } from 'expo-file-system';
 import { readClip } from '../../support/readClip';
 import { fileAt } from './phone';
 
-const cancelled = new Set<string>();
+/** While `endless`, a video is worked on until it is cancelled. */
+export const compressor = { endless: false };
+
+const running = new Map();
 let calls = 0;
 
 /**
@@ -10,7 +13,7 @@ let calls = 0;
  * over. Android drops sound above 64 kHz, and leaves its file behind when cancelled.
  */
 export const Video = {
-  cancelCompression: (id: string) => cancelled.add(id),
+  cancelCompression: (id: string) => running.get(id)?.(),
   compress: async (uri: string, options, onProgress) => {
     const { maxSize = 640, bitrate, compressionMethod = 'auto' } = options;
     const id = `00000000-0000-4000-8000-${String(++calls).padStart(12, '0')}`;
@@ -37,10 +40,9 @@ export const Video = {
         ),
       ),
     );
-    for (const share of [0.3, 0.6, 1]) {
-      onProgress?.(share);
-      await new Promise((resolve) => setTimeout(resolve, 150));
-      if (!cancelled.has(id)) continue;
+    onProgress?.(0.3);
+    if (compressor.endless) {
+      await new Promise((resolve) => running.set(id, resolve));
       if (!android) output.delete();
       throw new Error('Compression Failed');
     }
