@@ -4,7 +4,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 
-const LANGUAGES = ['eng', 'fra', 'deu', 'spa', 'por'];
+/** English must come first. */
+const LANGUAGES = ['eng', 'fra', 'deu', 'spa', 'por', 'ita'];
 const CORE = 'node_modules/tesseract.js-core/tesseract-core-simd-lstm';
 const FOLDER = 'assets/generated';
 const POLICY =
@@ -27,7 +28,7 @@ const modelOf = (language: string): string =>
 
 const packed = {
   wasm: gzipSync(readFileSync(`${CORE}.wasm`)).toString('base64'),
-  models: Object.fromEntries(LANGUAGES.map((code) => [code, modelOf(code)])),
+  models: LANGUAGES.map(modelOf),
 };
 
 mkdirSync(FOLDER, { recursive: true });

@@ -1,22 +1,7 @@
-import type { Grey } from '@/device/ocr/page/findGrounds';
-import { findGrounds } from '@/device/ocr/page/findGrounds';
+import type { Grey } from '@/device/ocr/page/grey';
 
 /** Brings grey captions and white on green over Tesseract's threshold. */
 const GAIN = 1.5;
-const FLAT_RUN = 16;
-const FLAT_SHARE = 0.3;
-
-/** A camera's noise and uneven light leave few long runs of one exact value. */
-export const isScreenshot = ({ values }: Grey): boolean => {
-  let flat = 0;
-  let start = 0;
-  for (let at = 1; at <= values.length; at++) {
-    if (at < values.length && values[at] === values[start]) continue;
-    if (at - start >= FLAT_RUN) flat += at - start;
-    start = at;
-  }
-  return flat >= FLAT_SHARE * values.length;
-};
 
 /**
  * Redraws a screenshot as dark writing on white, whatever each part was written on. Tesseract takes
@@ -25,9 +10,8 @@ export const isScreenshot = ({ values }: Grey): boolean => {
  * A pixel is ink as far as it lies outside the values of the nearest grounds, both in its row and in
  * its column. A bubble's edge lies between two grounds, so it vanishes.
  */
-export const inkOnWhite = (image: Grey): Grey => {
+export const inkOnWhite = (image: Grey, grounds: Uint8Array): Grey => {
   const { width, height, values } = image;
-  const grounds = findGrounds(image);
   const ink = grounds.map((ground) => (ground ? 0 : 255));
 
   const sweep = (first: number, step: number, count: number): void => {

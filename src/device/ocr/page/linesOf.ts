@@ -1,38 +1,39 @@
-/** Icons, faces and texture come out as lines that Tesseract is less sure of than this, of 100. */
-const LEAST_CONFIDENCE = 50;
+import type { Rect } from '@/helpers/geometry';
 
-interface Word {
+export interface Word {
   text: string;
+  /** From 0 to 100. */
   confidence: number;
 }
 
-const isWriting = (words: Word[]): boolean => {
-  const text = words.map((word) => word.text).join('');
-  const sum = words.reduce(
-    (total, word) => total + word.confidence * word.text.length,
-    0,
-  );
-  return sum / text.length >= LEAST_CONFIDENCE;
-};
+export interface Line {
+  bounds: Rect;
+  words: Word[];
+}
+
+const LEVEL = { line: '4', word: '5' };
 
 /** In a sans-serif face the word "I" is a plain bar, and Tesseract often says so. */
 const BAR_AS_WORD = /(^| )\|(?=['’]\p{Ll}| \p{Ll})/gu;
 
-/** The lines of writing in Tesseract's table of words. */
-export const linesOf = (tsv: string): string[] => {
-  const lines = new Map<string, Word[]>();
+/** Parses Tesseract's table, in which a line's row comes before those of its words. */
+export const linesOf = (tsv: string): Line[] => {
+  const lines: Line[] = [];
   for (const row of tsv.split('\n')) {
     const cells = row.split('\t');
+    const [x, y, width, height, confidence] = cells.slice(6, 11).map(Number);
     const text = cells[11]?.trim();
-    if (!text) continue;
-    const blockParagraphLine = cells.slice(2, 5).join();
-    lines.set(blockParagraphLine, [
-      ...(lines.get(blockParagraphLine) ?? []),
-      { text, confidence: Number(cells[10]) },
-    ]);
+    if (cells[0] === LEVEL.line)
+      lines.push({ bounds: { x, y, width, height }, words: [] });
+    else if (cells[0] === LEVEL.word && text)
+      lines[lines.length - 1].words.push({ text, confidence });
   }
-  return [...lines.values()]
-    .filter(isWriting)
-    .map((words) => words.map(({ text }) => text).join(' '))
-    .map((line) => line.replace(BAR_AS_WORD, '$1I'));
+  return lines.filter(({ words }) => words.length > 0);
 };
+
+export const textOf = ({ words }: Line): string =>
+  words
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(BAR_AS_WORD, '$1I')
+    .replace(/^0K$/, 'OK');

@@ -1,31 +1,15 @@
 // Runs in the reader page's worker, after Tesseract's own script and the packed data.
 import { toByteArray } from 'base64-js';
-import { inkOnWhite, isScreenshot } from '@/device/ocr/page/inkOnWhite';
-import type { Grey } from '@/device/ocr/page/findGrounds';
-import { linesOf } from '@/device/ocr/page/linesOf';
+import { findBlocks } from '@/device/ocr/page/findBlocks';
+import type { Grey } from '@/device/ocr/page/grey';
+import { readBlock } from '@/device/ocr/page/readBlock';
+import { startModels } from '@/device/ocr/page/startModels';
 import type { ReaderMessage } from '@/device/ocr/types';
 import { messageOf } from '@/helpers/messageOf';
 
-interface Tesseract {
-  Init: (folder: string, languages: string, engine: number) => number;
-  SetVariable: (name: string, value: string) => boolean;
-  SetImageFile: (orientation: number, angle: number) => number;
-  Recognize: (monitor: null) => number;
-  GetTSVText: (page: number) => string;
-}
-
-declare const TesseractCore: (options: object) => Promise<{
-  FS: { writeFile: (path: string, bytes: Uint8Array) => void };
-  TessBaseAPI: new () => Tesseract;
-}>;
-
 /** Gzipped, as base64. */
-declare const PACKED: { wasm: string; models: Record<string, string> };
+declare const PACKED: { wasm: string; models: string[] };
 
-const LSTM_ONLY = 1;
-const SAUVOLA = '2';
-/** A chat reads from top to bottom; a printed page may have columns. */
-const SEGMENTATION = { block: '6', columns: '3' };
 /** Text in a narrower image is likely too small for Tesseract. */
 const NARROW = 700;
 
@@ -62,44 +46,20 @@ const decode = async (base64: string): Promise<Grey> => {
   return { width, height, values };
 };
 
-const toPgm = ({ width, height, values }: Grey): Uint8Array => {
-  const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
-  const file = new Uint8Array(header.length + values.length);
-  file.set(header);
-  file.set(values, header.length);
-  return file;
-};
-
 const start = async (): Promise<void> => {
-  const wasm = await WebAssembly.compile(await unpack(PACKED.wasm));
-  const { FS, TessBaseAPI } = await TesseractCore({
-    instantiateWasm: (
-      imports: WebAssembly.Imports,
-      receive: (instance: WebAssembly.Instance) => void,
-    ) => void WebAssembly.instantiate(wasm, imports).then(receive).catch(fail),
-    printErr: () => undefined,
-    TesseractProgress: (percent: number) =>
-      tell({ kind: 'progress', share: percent / 100 }),
-  });
-  for (const [language, model] of Object.entries(PACKED.models))
-    FS.writeFile(`/${language}.traineddata`, await unpack(model));
-  const tesseract = new TessBaseAPI();
-  if (tesseract.Init('/', Object.keys(PACKED.models).join('+'), LSTM_ONLY))
-    throw new Error('The language data is damaged');
-  tesseract.SetVariable('thresholding_method', SAUVOLA);
-  tesseract.SetVariable('user_defined_dpi', '300');
-
+  const models = await startModels(
+    await unpack(PACKED.wasm),
+    await Promise.all(PACKED.models.map(unpack)),
+    fail,
+  );
   const read = async (base64: string): Promise<void> => {
-    const image = await decode(base64);
-    const screenshot = isScreenshot(image);
-    FS.writeFile('/input', toPgm(screenshot ? inkOnWhite(image) : image));
-    tesseract.SetVariable(
-      'tessedit_pageseg_mode',
-      SEGMENTATION[screenshot ? 'block' : 'columns'],
+    const blocks = findBlocks(await decode(base64));
+    const lines = blocks.flatMap((block, index) =>
+      readBlock(block, models, (share) =>
+        tell({ kind: 'progress', share: (index + share) / blocks.length }),
+      ),
     );
-    if (tesseract.SetImageFile(1, 0) || tesseract.Recognize(null))
-      throw new Error('The image could not be read');
-    tell({ kind: 'lines', lines: linesOf(tesseract.GetTSVText(0)) });
+    tell({ kind: 'lines', lines });
   };
   onmessage = ({ data }: MessageEvent<string>) => void read(data).catch(fail);
   tell({ kind: 'ready' });
