@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
+import { mapPaced } from '@/project/mapPaced';
+import { parseRecord } from '@/project/parseRecord';
 import type { DamagedProject, ProjectStore } from '@/project/ProjectStore';
 import type { Project } from '@/project/schema';
 import {
@@ -47,7 +49,7 @@ export const createProjectStore = (storage: TextStorage): WatchedStore => {
       // Android throws on reading an oversized record.
       const text = await storage.getItem(PROJECT_PREFIX + id);
       if (text === null) return null;
-      const project = projectSchema.parse(JSON.parse(text));
+      const project = parseRecord(id, text);
       return project.id === id ? project : { id, damaged: true };
     } catch {
       return { id, damaged: true };
@@ -75,10 +77,11 @@ export const createProjectStore = (storage: TextStorage): WatchedStore => {
   return {
     list: () =>
       inTurn(async () => {
-        const entries = await Promise.all(
-          (await storage.getAllKeys())
-            .filter((key) => key.startsWith(PROJECT_PREFIX))
-            .map((key) => read(key.slice(PROJECT_PREFIX.length))),
+        const entries = await mapPaced(
+          (await storage.getAllKeys()).filter((key) =>
+            key.startsWith(PROJECT_PREFIX),
+          ),
+          (key) => read(key.slice(PROJECT_PREFIX.length)),
         );
         return entries
           .filter((entry) => entry !== null)
