@@ -130,6 +130,7 @@ test('says why a video cannot be read', async ({ page }) => {
     [text, 'The file is damaged'],
     [plainClip(602), 'It is longer than 10 minutes.'],
     [encodeClip('-f lavfi -i sine=d=1'), 'The file has no picture.'],
+    [encodeClip('-f lavfi -i color=d=1 -c:v mpeg4'), 'It is in a format'],
   ]) {
     await pick(page, 'Choose a recording', [clip]);
     await expect(page.getByRole('alert')).toContainText(
