@@ -18,9 +18,9 @@ for (const theme of ['light', 'dark'] as const)
     const { file, lines } = await makeTextChat({ theme });
     const text = await read(page, file);
     const accuracy = accuracyOf(text, lines.join('\n'));
-    test
-      .info()
-      .annotations.push({ type: 'accuracy', description: `${accuracy}` });
+    console.log(
+      `${theme}: ${accuracy.toFixed(4)} of ${text.length} characters`,
+    );
     expect(accuracy).toBeGreaterThanOrEqual(0.98);
     expect(text.split('\n')).toHaveLength(lines.length);
     expect(text.match(/\d{3}/g)).toEqual(lines.join().match(/\d{3}/g));

@@ -5,6 +5,7 @@ import {
   makeTextChat,
 } from '../../../../tests/support/textChat';
 import { findBlocks } from './findBlocks';
+import { INK } from './grey';
 
 const blocksOf = async (file) => {
   const { data, info } = await sharp(file)
@@ -32,7 +33,7 @@ test.each(['light', 'green', 'dark'])(
     const blocks = await blocksOf(file.buffer);
     expect(blocks).toHaveLength(lines.length);
     for (const { image } of blocks) {
-      const dark = image.values.filter((value) => value < 128).length;
+      const dark = image.values.filter((value) => value < INK).length;
       expect(dark / image.values.length).toBeGreaterThan(0.03);
       expect(dark / image.values.length).toBeLessThan(0.25);
     }

@@ -13,8 +13,8 @@ export interface Line {
 
 const LEVEL = { line: '4', word: '5' };
 
-/** In a sans-serif face the word "I" is a plain bar, and Tesseract often says so. */
-const BAR_AS_WORD = /(^| )\|(?=['’]\p{Ll}| \p{Ll})/gu;
+/** In a sans-serif face a capital I is a plain bar, and Tesseract often says so. */
+const BAR_AS_WORD = /(^| )\|(?=['’ ]?\p{Ll})/gu;
 
 /** Parses Tesseract's table, in which a line's row comes before those of its words. */
 export const linesOf = (tsv: string): Line[] => {
