@@ -96,10 +96,11 @@ export class Track {
 
   /** Keeps the best sheet at each end of the page, and elsewhere those that stood longest. */
   private thinOut(top: number): void {
+    // Stretches are fixed on the page. One that moved with the scroll would sweep it bare on the way back.
+    const stretchOf = (row: number): number =>
+      Math.floor(row / (NEIGHBOURHOOD * this.length));
     const nearby = this.sheets
-      .filter(
-        (sheet) => Math.abs(sheet.top - top) < NEIGHBOURHOOD * this.length,
-      )
+      .filter((sheet) => stretchOf(sheet.top) === stretchOf(top))
       .sort((a, b) => b.held - a.held || a.id - b.id);
     const ends = [this.highest, this.lowest].map((end) =>
       nearby.find((sheet) => sheet.top === end),

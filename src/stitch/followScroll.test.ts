@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { Cancelled } from '@/helpers/job';
 import {
   article,
+  bottom,
   END,
   expectWhole,
   height,
@@ -9,8 +10,13 @@ import {
   pageOf,
   plan,
   record,
+  top,
 } from '../../tests/support/scrollingPageRecording';
-import { drawOther, type Fault } from '../../tests/support/scrollingPageScreen';
+import {
+  drawOther,
+  drawScreen,
+  type Fault,
+} from '../../tests/support/scrollingPageScreen';
 import {
   frameTime,
   seamErrors,
@@ -138,4 +144,18 @@ describe('the job', () => {
     };
     await expect(plan(draw, 4.2, job)).rejects.toThrow(Cancelled);
   });
+});
+
+it('keeps every stretch of a page that is read slowly, there and back', async () => {
+  const scrollAt = (t: number) =>
+    Math.round(Math.max(0, 1200 - 100 * Math.abs(t - 12)));
+  const draw = (t: number) => drawScreen(article, scrollAt(t), 0, []);
+  const { cuts, times } = await plan(draw, 24.5);
+  expect(seamErrors(cuts, times.map(scrollAt), height).filter(Boolean)).toEqual(
+    [],
+  );
+  expect(cuts.slice(1).filter(({ trimStart }) => trimStart < top)).toEqual([]);
+  expect(cuts.slice(0, -1).filter(({ trimEnd }) => trimEnd < bottom)).toEqual(
+    [],
+  );
 });
