@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, TOUCH_SIZE } from '@/constants';
 import type { Point, Rect } from '@/helpers/geometry';
 import { resizeRect } from '@/helpers/resizeRect';
 import { useDrag } from '@/hooks/useDrag';
 import { usePalette } from '@/hooks/usePalette';
+import { useShared } from '@/hooks/useShared';
 import type { Viewport } from '@/hooks/useViewport';
 
 /** Where each handle sits, as shares of the frame. */
@@ -37,21 +39,26 @@ interface Frame {
 const Handle = ({
   grip,
   outset = 0,
-  rect,
+  place,
+  rect: current,
   bounds,
   viewport,
   onChange,
-}: Frame & { grip: Point & { name: string } }): ReactElement => {
+}: Frame & {
+  grip: Point & { name: string };
+  place: SharedValue<Rect>;
+}): ReactElement => {
   const palette = usePalette();
   const { camera } = viewport;
   const drag = useDrag(
     viewport,
-    () => rect,
+    () => current,
     (start, moved, released) =>
       onChange(resizeRect(start, grip, moved, bounds), released),
   );
   const position = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
+    const rect = place.get();
     return {
       transform: [
         {
@@ -97,10 +104,12 @@ export const FrameHandles = ({
   ...frame
 }: Frame & { grips: keyof typeof GRIPS }): ReactElement => {
   const palette = usePalette();
-  const { rect, outset = 0 } = frame;
+  const { outset = 0 } = frame;
+  const place = useShared(frame.rect);
   const { camera } = frame.viewport;
   const outline = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
+    const rect = place.get();
     return {
       left: rect.x * zoom + x - outset,
       top: rect.y * zoom + y - outset,
@@ -114,7 +123,7 @@ export const FrameHandles = ({
         style={[styles.outline, { borderColor: palette.accent }, outline]}
       />
       {GRIPS[grips].map((grip) => (
-        <Handle key={grip.name} grip={grip} {...frame} />
+        <Handle key={grip.name} grip={grip} place={place} {...frame} />
       ))}
     </>
   );

@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, TOUCH_SIZE } from '@/constants';
 import { clamp } from '@/helpers/clamp';
 import { usePalette } from '@/hooks/usePalette';
+import { useShared } from '@/hooks/useShared';
 
 const THUMB = 24;
 
@@ -25,6 +26,7 @@ export const SliderTrack = ({
   onRelease: (share: number) => void;
 }): ReactElement => {
   const palette = usePalette();
+  const resting = useShared(share);
   const travel = useSharedValue(0);
   const held = useSharedValue<number | null>(null);
 
@@ -51,7 +53,7 @@ export const SliderTrack = ({
     .onEnd(({ x }) => scheduleOnRN(release, shareAt(x)));
 
   const filled = useAnimatedStyle(() => ({
-    width: THUMB + (held.get() ?? share) * travel.get(),
+    width: THUMB + (held.get() ?? resting.get()) * travel.get(),
   }));
 
   return (

@@ -1,9 +1,9 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import {
   Canvas,
-  createPicture,
   Group,
   Picture,
+  useCanvasRef,
 } from '@shopify/react-native-skia';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,12 +15,15 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useDerivedValue } from 'react-native-reanimated';
 import { draggingAtom } from '@/atoms/editor';
 import { Wheel } from '@/components/Wheel';
+import { forgetSkiaView } from '@/device/forgetSkiaView';
 import { grow } from '@/helpers/geometry';
 import { usePreviewPatches } from '@/hooks/usePreviewPatches';
 import type { PreviewTiles } from '@/hooks/usePreviewTiles';
+import { useShared } from '@/hooks/useShared';
 import type { Viewport } from '@/hooks/useViewport';
 import { useViewportGestures } from '@/hooks/useViewportGestures';
 import { drawProject } from '@/imaging/drawProject';
+import { recordPicture } from '@/imaging/recordPicture';
 import type { Layout } from '@/project/layoutProject';
 import type { Patches } from '@/project/marks/patchesOf';
 import { patchesOf } from '@/project/marks/patchesOf';
@@ -72,7 +75,7 @@ export const Stage = ({
 
   const dragging = useAtomValue(draggingAtom);
   const longSide = Math.max(sight.rect.width, sight.rect.height);
-  const picture = createPicture((canvas) => {
+  const recorded = recordPicture((canvas) => {
     drawProject(canvas, project, layout, {
       tilesOf,
       drawPatches,
@@ -82,10 +85,16 @@ export const Stage = ({
     });
     drawOver?.(canvas);
   });
+  const picture = useShared(recorded);
   const transform = useDerivedValue(() => {
     const { x, y, zoom } = camera.get();
     return [{ translateX: x }, { translateY: y }, { scale: zoom }];
   });
+  const view = useCanvasRef();
+  useEffect(
+    () => (view.current ? forgetSkiaView(view.current) : undefined),
+    [view],
+  );
   const scrolling = useViewportGestures(viewport, fingersToScroll);
 
   return (
@@ -99,7 +108,7 @@ export const Stage = ({
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
-          <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+          <Canvas ref={view} colorSpace="srgb" style={StyleSheet.absoluteFill}>
             <Group transform={transform}>
               <Picture picture={picture} />
               {live && <Picture picture={live} />}

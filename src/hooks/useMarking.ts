@@ -1,5 +1,4 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { createPicture } from '@shopify/react-native-skia';
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import type { GestureType } from 'react-native-gesture-handler';
@@ -15,6 +14,7 @@ import { useDrag } from '@/hooks/useDrag';
 import { useEdits } from '@/hooks/useEdits';
 import type { Viewport } from '@/hooks/useViewport';
 import { drawMark } from '@/imaging/marks/drawMarks';
+import { recordPicture } from '@/imaging/recordPicture';
 import { addMark, moveMark } from '@/project/edits/annotate';
 import type { Layout } from '@/project/layoutProject';
 import { markAt } from '@/project/marks/markAt';
@@ -43,7 +43,7 @@ export const useMarking = (
 ): Marking => {
   const select = useSetAtom(selectionAtom);
   const { apply, preview } = useEdits();
-  const [blank] = useState(() => createPicture(() => undefined));
+  const [blank] = useState(() => recordPicture(() => undefined));
   const live = useSharedValue(blank);
   const [typingAt, setTypingAt] = useState<Point | null>(null);
   const inPixels = (points: number): number =>
@@ -52,7 +52,7 @@ export const useMarking = (
   const draw = (pen: Pen, path: Point[], released: boolean): void => {
     const sketch = sketchFrom(pen, path);
     live.set(
-      released ? blank : createPicture((canvas) => drawMark(canvas, sketch, 1)),
+      released ? blank : recordPicture((canvas) => drawMark(canvas, sketch, 1)),
     );
     const { width, height } = boxAround(path);
     if (!released || Math.max(width, height) < inPixels(SLIP)) return;

@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Camera, Scene } from '@/helpers/camera';
 import { holdCamera, visibleRect } from '@/helpers/camera';
 import type { Rect } from '@/helpers/geometry';
+import { useShared } from '@/hooks/useShared';
 
 export interface Viewport {
   scene: Scene;
@@ -29,8 +30,9 @@ export const useViewport = (scene: Scene, start: Camera): Viewport => {
   const x = useSharedValue(start.x);
   const y = useSharedValue(start.y);
   const zoom = useSharedValue(start.zoom);
+  const bounds = useShared(scene);
   const camera = useDerivedValue(() =>
-    holdCamera({ x: x.get(), y: y.get(), zoom: zoom.get() }, scene),
+    holdCamera({ x: x.get(), y: y.get(), zoom: zoom.get() }, bounds.get()),
   );
 
   const [told, setTold] = useState(start);
@@ -39,11 +41,12 @@ export const useViewport = (scene: Scene, start: Camera): Viewport => {
     () => camera.get(),
     (now) => {
       const last = lastTold.get();
+      const { window } = bounds.get();
       const ratio = now.zoom / last.zoom;
       if (
         Math.abs(ratio - 1) > STRIDE / 2 ||
-        Math.abs(now.x - last.x * ratio) > STRIDE * scene.window.width ||
-        Math.abs(now.y - last.y * ratio) > STRIDE * scene.window.height
+        Math.abs(now.x - last.x * ratio) > STRIDE * window.width ||
+        Math.abs(now.y - last.y * ratio) > STRIDE * window.height
       ) {
         lastTold.set(now);
         scheduleOnRN(setTold, now);

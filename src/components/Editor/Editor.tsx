@@ -24,7 +24,11 @@ import { usePreviewTiles } from '@/hooks/usePreviewTiles';
 import { useSeamControl } from '@/hooks/useSeamControl';
 import { layoutProject } from '@/project/layoutProject';
 import { patchesOf } from '@/project/marks/patchesOf';
-import type { Project } from '@/project/schema';
+import type { Annotation, Project } from '@/project/schema';
+
+const shownMark = (project: Project, markId?: string): Annotation | null =>
+  project.annotations.find(({ id, hidden }) => id === markId && !hidden) ??
+  null;
 
 export const Editor = ({ project }: { project: Project }): ReactElement => {
   const palette = usePalette();
@@ -41,13 +45,13 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
   const [lastItemId, setLastItemId] = useState<string | null>(null);
   if (item && item.id !== lastItemId) setLastItemId(item.id);
 
-  const mark =
-    project.annotations.find(
-      ({ id, hidden }) => id === selection?.id && !hidden,
-    ) ?? null;
+  const mark = shownMark(project, selection?.id);
+  // Its panel shows no position, and need not follow a move.
+  const restingMark = shownMark(settled, selection?.id);
+  const resized = mark?.strokeWidth !== restingMark?.strokeWidth;
   const patches = patchesOf(settled);
   const [tab, setTab] = useState<Tab>('layout');
-  const pens = usePens(layout, tab === 'redact');
+  const pens = usePens(layoutProject(settled), tab === 'redact');
   const marking = (tab === 'annotate' || tab === 'redact') && seam === null;
   const [tool, setTool] = useState<ItemTool>('trim');
   const tiles = usePreviewTiles();
@@ -112,17 +116,17 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         )}
         {seam !== null && (
           <SeamPanel
-            project={project}
+            project={settled}
             placed={layout.placed[seam]}
             control={seamControl}
           />
         )}
         <EditorTabs
-          project={item || seam !== null ? settled : project}
+          project={item || seam !== null || marking ? settled : project}
           hidden={item !== null || seam !== null}
           tab={tab}
           onTab={setTab}
-          mark={mark}
+          mark={resized ? mark : restingMark}
           pens={pens}
           onLineUp={lineUp.lineUp}
         />

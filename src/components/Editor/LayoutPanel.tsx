@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { selectionAtom } from '@/atoms/editor';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { BorderControls } from '@/components/Editor/BorderControls';
 import { Panel } from '@/components/Editor/Panel';
 import { Label } from '@/components/Label';
 import type { Choice } from '@/components/Pills';
@@ -114,27 +115,7 @@ export const LayoutPanel = ({
           )}
         </>
       )}
-      {group === 'border' && (
-        <>
-          <Slider
-            label="Width"
-            value={project.borderWidth}
-            max={LIMITS.borderWidth}
-            {...sliding((borderWidth) => setLook({ borderWidth }))}
-          />
-          <Slider
-            label="Corners"
-            value={project.cornerRadius}
-            max={LIMITS.cornerRadius}
-            {...sliding((cornerRadius) => setLook({ cornerRadius }))}
-          />
-          <Swatches
-            label="Colour"
-            value={project.borderColor}
-            onChange={(borderColor) => apply(setLook({ borderColor }))}
-          />
-        </>
-      )}
+      {group === 'border' && <BorderControls project={project} />}
     </Panel>
   );
 };

@@ -12,6 +12,7 @@ import type { Axis } from '@/helpers/geometry';
 import { usePalette } from '@/hooks/usePalette';
 import type { SeamControl } from '@/hooks/useSeamControl';
 import { useSeamDrag } from '@/hooks/useSeamDrag';
+import { useShared } from '@/hooks/useShared';
 import type { Viewport } from '@/hooks/useViewport';
 import type { Placed } from '@/project/layoutProject';
 
@@ -36,13 +37,15 @@ export const SeamHandle = ({
   const palette = usePalette();
   const select = useSetAtom(selectionAtom);
   const drag = useSeamDrag(viewport, axis, placed, control);
-  const { item, rect } = placed;
+  const { item } = placed;
+  const place = useShared(placed.rect);
   const { camera } = viewport;
   const { window } = viewport.scene;
   const half = TOUCH_SIZE / 2;
 
   const position = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
+    const rect = place.get();
     const right = Math.min(
       (rect.x + rect.width) * zoom + x,
       window.width - half,

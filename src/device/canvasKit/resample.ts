@@ -3,8 +3,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { averageAreas } from '@/device/canvasKit/averageAreas';
+import { withWords } from '@/device/canvasKit/withWords';
 import { OUT_OF_MEMORY } from '@/device/outOfMemory';
-import { readRgba } from '@/device/readRgba';
 import { bandsOf } from '@/helpers/bandsOf';
 import type { Rect, Size } from '@/helpers/geometry';
 import { roundOut } from '@/helpers/roundRect';
@@ -37,10 +37,12 @@ export const resample = async (
       (to.y + to.height) * width,
     );
     const fill = (readAs: AlphaType): void =>
-      averageAreas(
-        { ...read, words: wordsOf(readRgba(image, read, readAs)) },
-        { ...from, x: from.x - read.x, y: from.y - read.y },
-        { ...to, words },
+      withWords(image, read, readAs, (source) =>
+        averageAreas(
+          { ...read, words: source },
+          { ...from, x: from.x - read.x, y: from.y - read.y },
+          { ...to, words },
+        ),
       );
     // Screenshots often have an alpha channel and no use for it, and premultiplying is slow.
     fill(alphaType === AlphaType.Opaque ? stored : alphaType);

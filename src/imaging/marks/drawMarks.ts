@@ -38,6 +38,10 @@ const drawArrow = (
     canvas.drawLine(tip.x, tip.y, end.x, end.y, paint);
 };
 
+/** To a hundredth of a pixel: long fractions are slow to write and to parse. */
+const spell = ({ x, y }: Point): string =>
+  `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+
 /** Rounds each bend between the midpoints of its two stretches, or a few pen widths if they are long. */
 const drawDoodle = (
   canvas: SkCanvas,
@@ -50,17 +54,20 @@ const drawDoodle = (
       0.5,
       (HEAD * width) / (Math.hypot(to.x - from.x, to.y - from.y) || 1),
     );
-    return `${from.x + (to.x - from.x) * share} ${from.y + (to.y - from.y) * share}`;
+    return spell({
+      x: from.x + (to.x - from.x) * share,
+      y: from.y + (to.y - from.y) * share,
+    });
   };
   const last = points[points.length - 1];
   const bends = points
     .slice(1, -1)
     .map(
       (point, index) =>
-        `L${towards(point, points[index])}Q${point.x} ${point.y} ${towards(point, points[index + 2])}`,
+        `L${towards(point, points[index])}Q${spell(point)} ${towards(point, points[index + 2])}`,
     );
   const path = Skia.Path.MakeFromSVGString(
-    `M${points[0].x} ${points[0].y}${bends.join('')}L${last.x} ${last.y}`,
+    `M${spell(points[0])}${bends.join('')}L${spell(last)}`,
   );
   if (!path) return;
   canvas.drawPath(path, paint);
