@@ -1,4 +1,4 @@
-import { findChanges, type Changes } from './findChanges';
+import { findChanges, mayHaveCrept, type Changes } from './findChanges';
 import { doubtOf, judgeShifts, type Verdict } from './judgeShifts';
 import type { Pace } from './pacer';
 import { proposeShifts, type Proposal } from './proposeShifts';
@@ -91,8 +91,8 @@ export const compareStrips = async (
   let verdict = await weigh(
     proposeShifts(changes.a, changes.b, effort.proposals),
   );
-  // After a move of a row or two, many landmarks seem not to have moved, and cast no vote.
-  if (!verdict.sure) verdict = await weigh([{ shift: 0, votes: 1 }]);
+  if (!verdict.sure || mayHaveCrept(changes))
+    verdict = await weigh([{ shift: 0, votes: 1 }]);
   const close = verdict.possible.filter(
     (one) => doubtOf(one) < LOOK_ALIKE_DOUBT,
   );

@@ -79,6 +79,19 @@ const sideOf = (
   return { strip, moving: moving.subarray(0, count) };
 };
 
+/** With this share of each screen's landmarks changed, at least half have changed in both. */
+const ENOUGH_VOTERS = 0.75;
+
+/**
+ * After a move of a row or two, a landmark may seem to have stayed in one screen or the other, and
+ * then casts no vote. Repeated bubbles would win unopposed.
+ */
+export const mayHaveCrept = ({ a, b }: Changes): boolean =>
+  [a, b].some(
+    ({ strip, moving }) =>
+      moving.length < ENOUGH_VOTERS * strip.landmarks.length,
+  );
+
 export const findChanges = (a: Strip, b: Strip): Changes => {
   const changed = new Int32Array(SLICES);
   const kept = new Int32Array(SLICES);

@@ -129,9 +129,10 @@ export const judgeStep = (comparison: Comparison, context: Context): Step => {
     return { kind: 'changed', span };
   if (evidence) {
     const far = Math.abs(evidence.shift) > LONGEST_JUMP * screen;
-    return far && canSplit
-      ? { kind: 'closer' }
-      : { kind: 'moved', evidence, span, backdrop };
+    if (far && canSplit) return { kind: 'closer' };
+    // A page that has barely moved passes for a wallpaper.
+    const crept = Math.abs(evidence.shift) < CREEP;
+    return { kind: 'moved', evidence, span, backdrop: backdrop && !crept };
   }
   const replaced =
     viewport &&

@@ -50,7 +50,7 @@ const expectFrames = async (times: number[]) => {
 };
 
 it('stitches a scroll row for row, and releases the video', async () => {
-  await open(scrollingClip());
+  await open(scrollingClip('-crf 12'));
   await press('Stitch');
   await screen.findByRole('button', { name: 'Export' });
   await expectAllReleased();

@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { makePage } from '../../tests/support/scrollingPage';
+import {
+  drawScreen,
+  type Fault,
+} from '../../tests/support/scrollingPageScreen';
+import { stillOf } from '../../tests/support/scrollingPageSources';
+import { compareStrips, QUICK, THOROUGH } from './compareStrips';
+import { stripSize, toStrip } from './strip';
+
+const pace = async () => {};
+
+it.each<[number, number, number, Fault[]]>([
+  [1, 547, 1, []],
+  [4, 242, -1, []],
+  [12, 181, 1, []],
+  [2, 181, -1, ['wallpaper']],
+  [14, 669, 1, ['wallpaper']],
+  [5, 608, 1, ['keyboard']],
+])(
+  'prefers the one row that chat %i crept from row %i to a repeated bubble',
+  async (seed, from, creep, faults) => {
+    const page = makePage('chat', seed, 1600);
+    const stripAt = async (scroll: number) => {
+      const screen = drawScreen(page, scroll, 0, faults);
+      const size = stripSize(screen, 'vertical');
+      const [pixels] = await stillOf(screen).read([size]);
+      return toStrip(pixels, 'vertical', pace);
+    };
+    const [a, b] = [await stripAt(from), await stripAt(from + creep)];
+    for (const effort of [QUICK, THOROUGH]) {
+      const { sure } = await compareStrips(a, b, effort, pace);
+      expect(sure?.shift).toBeCloseTo(creep, 0);
+    }
+  },
+);
