@@ -1,4 +1,4 @@
-import { removeTemp, writeTemp } from '@/device/files';
+import { writeTemp } from '@/device/files';
 import type { Job } from '@/helpers/job';
 import { stageOf, stopIfCancelled } from '@/helpers/job';
 import { safeFileName } from '@/helpers/safeFileName';
@@ -9,18 +9,13 @@ import type { ExportChoices } from '@/imaging/planExport';
 import { longestPart, outputOf } from '@/imaging/planExport';
 import { renderRegions } from '@/imaging/renderRegions';
 import { scaleScene } from '@/imaging/scaleScene';
+import { partSuffix, writeInOrder } from '@/imaging/writeInOrder';
 import { layoutProject } from '@/project/layoutProject';
 import type { Project } from '@/project/schema';
 
 /** Rough shares of the time: of the whole for finding cuts, and of a file for drawing it. */
 const CUTTING = 0.05;
 const DRAWING = 0.6;
-
-/** Numbers are padded, so that parts sort in order. */
-const suffixOf = (index: number, count: number): string =>
-  count === 1
-    ? ''
-    : ` ${`${index + 1}`.padStart(`${count}`.length, '0')} of ${count}`;
 
 /** Writes the long image, or its parts in order, to the cache and returns their uris. */
 export const exportProject = async (
@@ -39,10 +34,9 @@ export const exportProject = async (
   );
 
   const writing = stageOf(job, count > 1 ? CUTTING : 0, 1);
-  const uris: string[] = [];
-  try {
-    for (const [index, part] of parts.entries()) {
-      const stage = stageOf(writing, index / count, (index + 1) / count);
+  return writeInOrder(
+    parts,
+    async (part, index, stage) => {
       const image = await renderRegions(
         scene,
         [part],
@@ -51,14 +45,11 @@ export const exportProject = async (
       );
       const bytes = await encodeImage(image, choices);
       stopIfCancelled(job);
-      const fileName = `${name}${suffixOf(index, count)}.${extension}`;
-      uris.push(await writeTemp(fileName, bytes));
-      stage.onProgress(1);
-      stopIfCancelled(job);
-    }
-    return uris;
-  } catch (error) {
-    await Promise.allSettled(uris.map((uri) => removeTemp(uri)));
-    throw error;
-  }
+      return writeTemp(
+        `${name}${partSuffix(index, count)}.${extension}`,
+        bytes,
+      );
+    },
+    writing,
+  );
 };

@@ -7,6 +7,7 @@ import type { Header } from '@/imaging/headers/Header';
 import { readPicked } from '@/imaging/importImages';
 import { makeDrawable } from '@/imaging/storeImage';
 import type { Tile } from '@/imaging/tiles';
+import { verifyChecksums } from '@/imaging/verifyChecksums';
 import { encodeArea, withPixels } from '@/toolbox/encodeArea';
 import type { Copier } from '@/toolbox/makeCopies';
 import { fittedSize } from '@/toolbox/toolImage';
@@ -20,7 +21,9 @@ type Choose = (
 export const copyPhoto =
   (choose: Choose): Copier =>
   async (uri, job) => {
-    const { header, cleaned } = await makeDrawable(await readPicked(uri));
+    const picked = await readPicked(uri);
+    const { header, cleaned } = await makeDrawable(picked);
+    await verifyChecksums(picked);
     return withPixels(cleaned, async (source) => {
       const { size: wanted, ...encoding } = await choose(source, header);
       const size = fittedSize(wanted, encoding.format);

@@ -13,6 +13,7 @@ import { countOf } from '@/helpers/countOf';
 import type { AddToProject } from '@/hooks/useAddToProject';
 import { useAutosave } from '@/hooks/useAutosave';
 import type { LineUp } from '@/hooks/useLineUp';
+import { useLossGuard } from '@/hooks/useLossGuard';
 import type { Project } from '@/project/schema';
 
 /** What the Editor has to say, above the image: one thing at a time, the most pressing first. */
@@ -31,6 +32,7 @@ export const EditorNotices = ({
 }): ReactElement | null => {
   const [selection, select] = useAtom(selectionAtom);
   const saving = useAutosave(project.id);
+  const loss = useLossGuard(saving.error !== null);
   const [greeting, setGreeting] = useState(
     useLocalSearchParams<{ notice?: string }>().notice,
   );
@@ -47,6 +49,9 @@ export const EditorNotices = ({
           title="Your last change isn’t saved"
           message={saving.error}
         >
+          {loss.asking && (
+            <Button kind="plain" label="Leave anyway" onPress={loss.discard} />
+          )}
           <Button kind="plain" label="Try again" onPress={saving.retry} />
         </Notice>
       );

@@ -1,7 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SourceButtons } from '@/components/TextExtract/SourceButtons';
@@ -10,24 +7,16 @@ import { TextField } from '@/components/TextExtract/TextField';
 import { ToolIntro } from '@/components/Tool/ToolIntro';
 import { ToolPage } from '@/components/Tool/ToolPage';
 import { ReaderHost } from '@/device/ocr/readerFrame';
+import { useLossGuard } from '@/hooks/useLossGuard';
 import type { TextSource } from '@/hooks/useTextExtract';
 import { useTextExtract } from '@/hooks/useTextExtract';
 
 export const TextExtractScreen = (): ReactElement => {
   const extract = useTextExtract();
   const { runner, text, unsent, outcome } = extract;
-  const navigation = useNavigation();
-  // A step that would lose the user's edits waits here for their answer.
-  const [held, setHeld] = useState<{ step: () => void } | null>(null);
-  usePreventRemove(unsent, ({ data }) =>
-    setHeld({ step: () => navigation.dispatch(data.action) }),
-  );
-  const choose = (source: TextSource): void => {
-    const step = (): void => extract.readFrom(source);
-    if (unsent) setHeld({ step });
-    else step();
-  };
-  if (held && !unsent) setHeld(null);
+  const loss = useLossGuard(unsent);
+  const choose = (source: TextSource): void =>
+    loss.guard(() => extract.readFrom(source));
 
   const sources = (
     <SourceButtons
@@ -48,20 +37,13 @@ export const TextExtractScreen = (): ReactElement => {
       {outcome !== null && typeof outcome === 'object' && (
         <Notice kind="error" message={outcome.failure} />
       )}
-      {held && (
+      {loss.asking && (
         <Notice
           kind="warning"
           message="Your edits haven't been copied or shared."
-          onDismiss={() => setHeld(null)}
+          onDismiss={loss.stay}
         >
-          <Button
-            label="Discard"
-            kind="plain"
-            onPress={() => {
-              setHeld(null);
-              held.step();
-            }}
-          />
+          <Button label="Discard" kind="plain" onPress={loss.discard} />
         </Notice>
       )}
       {text === null ? sources : <TextActions extract={extract} />}

@@ -1,7 +1,7 @@
 import { AlphaType, Skia } from '@shopify/react-native-skia';
 import type { ImageResult, SaveOptions } from 'expo-image-manipulator';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { readUri, removeTemp } from '@/device/files';
+import { needRoomFor, readUri, removeTemp } from '@/device/files';
 import type { Grabbed } from '@/device/frames/Grabber';
 import { PICTURE_QUALITY, pictureSize } from '@/device/frames/pictureSize';
 import { readRgba } from '@/device/readRgba';
@@ -39,6 +39,8 @@ const resized = async <Result>(
     .catch(rethrowWriteError)
     .finally(() => image.release());
   try {
+    // On a full disk Android leaves half a file and reports nothing.
+    needRoomFor(0);
     return await take(saved);
   } finally {
     await removeTemp(saved.uri);
