@@ -8,11 +8,12 @@ declare const SkiaViewApi: {
 /** Skia's web build holds on to every canvas, and through it to the last picture and all of its tiles. */
 export const forgetSkiaView = (view: CanvasRef): (() => void) => {
   const id = view.getNativeId();
-  const canvas = document.getElementById(`${id}`)?.querySelector('canvas');
+  const elements = [...document.querySelectorAll('canvas')];
   return () => {
-    if (canvas?.isConnected) return;
+    const gone = elements.filter(({ isConnected }) => !isConnected);
+    if (gone.length === 0) return;
     // CanvasKit keeps the element, which must not lead to the rest of the screen.
-    canvas?.remove();
+    for (const element of gone) element.remove();
     // With no entry at all, a picture that came late would be kept for the view's return.
     SkiaViewApi.views[id] = { setPicture: () => undefined };
     delete SkiaViewApi.deferedPictures[id];
