@@ -6,6 +6,7 @@ import { drawPatch } from '@/imaging/marks/drawPatch';
 import { patchTint } from '@/imaging/marks/patchTint';
 import { withPaint } from '@/imaging/paints';
 import type { Tile } from '@/imaging/tiles';
+import { cutTile } from '@/imaging/tiles';
 import type { Patch } from '@/project/marks/patchesOf';
 
 /** In output pixels: further than any resizing filter here carries a source pixel. */
@@ -30,13 +31,18 @@ export const redactedTiles = async (
     if (!reached) continue;
     const part = mapRect(reached, output, area);
     const whole = roundOut(part);
+    const inside = intersect(whole, source.area);
+    if (!inside) continue;
+    // A cut knows whether it is opaque, and an opaque image is copied many times faster.
+    const cut = await cutTile(source, inside, inside);
     const surface = makeSurface(whole, false);
     const canvas = surface.getCanvas();
     canvas.translate(-whole.x, -whole.y);
     withPaint((paint) => {
-      if (source.colorFilter) paint.setColorFilter(source.colorFilter);
-      canvas.drawImage(source.image, 0, 0, paint);
+      if (cut.colorFilter) paint.setColorFilter(cut.colorFilter);
+      canvas.drawImage(cut.image, inside.x, inside.y, paint);
     });
+    cut.image.dispose();
     for (const patch of patches.filter((other) =>
       intersect(roundOut(other.rect), whole),
     )) {
