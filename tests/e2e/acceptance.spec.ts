@@ -12,6 +12,7 @@ import {
   download,
   expect,
   exportImage,
+  selectFirstSeam,
   setNumber,
   startProject,
   test,
@@ -59,7 +60,7 @@ test('acceptance 3: an overlap of 120 px shortens the canvas by exactly 120 px',
   const { whole, shots } = await makeScreenshots({ count: 2, overlap: 120 });
   await startProject(page, shots);
   await expect(canvasSize(page)).toHaveText('384 × 1600 px');
-  await button(page, 'Seam 1').click();
+  await selectFirstSeam(page);
   await setNumber(page, 'Overlap in px', 120);
   await expect(canvasSize(page)).toHaveText('384 × 1480 px');
 
@@ -71,13 +72,13 @@ test('acceptance 3: an overlap of 120 px shortens the canvas by exactly 120 px',
 test('acceptance 4: spacing disables the overlap', async ({ page }) => {
   const { shots } = await makeScreenshots({ count: 2, height: 300 });
   await startProject(page, shots);
-  await button(page, 'Seam 1').click();
+  await selectFirstSeam(page);
   await setNumber(page, 'Overlap in px', 120);
   await button(page, 'Done').click();
   await choose(page, 'Spacing');
   await setNumber(page, 'Spacing in px', 10);
   await expect(canvasSize(page)).toHaveText('384 × 610 px');
-  await button(page, 'Seam 1').click();
+  await selectFirstSeam(page);
   await expect(page.getByRole('slider', { name: 'Overlap' })).toBeDisabled();
 
   const image = await exportImage(page);

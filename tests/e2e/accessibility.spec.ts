@@ -87,7 +87,7 @@ for (const [colorScheme, width, height] of [
       }
       for (const tool of ['split', 'grid', 'convert', 'compress']) {
         await page.goto(`/tools/${tool}`);
-        await pick(page, /^Choose/, shots.slice(0, 1));
+        await pick(page, /^Choose (?!videos)/, shots.slice(0, 1));
         await inspect(tool);
       }
       await page.goto('/recording');

@@ -12,17 +12,13 @@ import {
   expect,
   exportImage,
   pick,
+  selectFirstSeam,
   setNumber,
   startProject,
   test,
 } from './harness';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-const selectFirstSeam = async (page) => {
-  await choose(page, 'Seams');
-  await button(page, 'Adjust by hand').click();
-};
 
 test('the banner lines up screenshots in one step, and the export is the page itself', async ({
   page,

@@ -59,6 +59,12 @@ export const pick = async (
 
 export const canvasSize = (page: Page) => page.getByTestId('canvas-size');
 
+/** Only seams in sight have a handle, so this goes by the Layout tab. */
+export const selectFirstSeam = async (page: Page) => {
+  await choose(page, 'Seams');
+  await button(page, 'Adjust by hand').click();
+};
+
 /** From a fresh Home to the Editor. */
 export const startProject = async (page: Page, files: Shot[] | string[]) => {
   await page.goto('/');
