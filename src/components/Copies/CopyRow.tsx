@@ -45,6 +45,7 @@ export const CopyRow = ({
         {media === 'photos' && (
           // No cache, which would keep the photo after its file is gone.
           <Image
+            accessibilityLabel=""
             source={{ uri }}
             cachePolicy="none"
             onLoad={() => setShown(true)}
