@@ -10,6 +10,13 @@ import { stripSize, toStrip } from './strip';
 
 const pace = async () => {};
 
+const stripsOf = (page, faults: Fault[]) => async (scroll: number) => {
+  const screen = drawScreen(page, scroll, 0, faults);
+  const size = stripSize(screen, 'vertical');
+  const [pixels] = await stillOf(screen).read([size]);
+  return toStrip(pixels, 'vertical', pace);
+};
+
 it.each<[number, number, number, Fault[]]>([
   [1, 547, 1, []],
   [4, 242, -1, []],
@@ -21,12 +28,7 @@ it.each<[number, number, number, Fault[]]>([
   'prefers the one row that chat %i crept from row %i to a repeated bubble',
   async (seed, from, creep, faults) => {
     const page = makePage('chat', seed, 1600);
-    const stripAt = async (scroll: number) => {
-      const screen = drawScreen(page, scroll, 0, faults);
-      const size = stripSize(screen, 'vertical');
-      const [pixels] = await stillOf(screen).read([size]);
-      return toStrip(pixels, 'vertical', pace);
-    };
+    const stripAt = stripsOf(page, faults);
     const [a, b] = [await stripAt(from), await stripAt(from + creep)];
     for (const effort of [QUICK, THOROUGH]) {
       const { sure } = await compareStrips(a, b, effort, pace);
@@ -34,3 +36,15 @@ it.each<[number, number, number, Fault[]]>([
     }
   },
 );
+
+it('is never sure of a repeated bubble over a wallpaper', async () => {
+  const stripAt = stripsOf(makePage('chat', 19, 1600), ['wallpaper']);
+  const { sure, possible } = await compareStrips(
+    await stripAt(71),
+    await stripAt(181),
+    THOROUGH,
+    pace,
+  );
+  expect(possible.map(({ shift }) => Math.round(shift))).toContain(110);
+  expect([undefined, 110]).toContain(sure && Math.round(sure.shift));
+});

@@ -67,6 +67,19 @@ const rivals = (
   );
 };
 
+/** How many times the winner's hits make a rival of a shift that fits worse. */
+const FAR_MORE_HITS = 2;
+
+/** Over a wallpaper the true shift misses much too, so one repeated bubble can look cleaner. */
+const outweighs = (
+  other: Evidence,
+  best: Evidence,
+  changes: Changes,
+): boolean =>
+  changes.backdrop &&
+  other.hits > FAR_MORE_HITS * best.hits &&
+  doubtOf(other) <= doubtAllowed(other, changes);
+
 const isPossible = ({
   hits,
   support,
@@ -97,6 +110,9 @@ export const judgeShifts = (
   const proven =
     best &&
     doubtOf(best) <= doubtAllowed(best, changes) &&
-    !possible.some((other) => rivals(other, best, lookAlikeMargin));
+    !possible.some(
+      (other) =>
+        rivals(other, best, lookAlikeMargin) || outweighs(other, best, changes),
+    );
   return proven ? { sure: best, possible } : { possible };
 };
