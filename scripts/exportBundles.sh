@@ -1,5 +1,5 @@
 #!/bin/sh
-# Compiles the iOS, Android and web bundles into dist/.
+# Compiles the iOS, Android and web bundles into dist/, unless the arguments say otherwise.
 set -eu
 
 # React Native ships no Hermes compiler for Linux on Arm.
