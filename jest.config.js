@@ -41,11 +41,9 @@ const project = (platform) => {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-      '^(expo-network|react-native-(?:view-shot|webview))$':
+      '^(expo-(?:clipboard|network)|react-native-(?:view-shot|webview))$':
         '<rootDir>/tests/phone/doubles/$1',
-      '^expo-(clipboard|text-extractor)$':
-        '<rootDir>/tests/phone/doubles/expo-$1',
-      '^(expo-(?:image-picker|image-manipulator|media-library|sharing|video|video-thumbnails)|react-native-compressor|react-native-share)$':
+      '^(expo-(?:image-picker|image-manipulator|media-library|sharing|video-thumbnails)|react-native-compressor|react-native-share)$':
         '<rootDir>/tests/phone/doubles/$1',
     },
     setupFiles: [...preset.setupFiles, '@shopify/react-native-skia/jestSetup'],

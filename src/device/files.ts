@@ -11,14 +11,14 @@ export const SCAN_FOLDER = 'scans';
 /** Ours and the libraries'. The cache also holds fonts that are in use. */
 const CACHE_FOLDERS = [
   TEMP,
-  SCAN_FOLDER,
   'ImagePicker',
   'ImageManipulator',
   'VideoThumbnails',
 ];
 
-/** The video compressor writes these at the top of the cache on Android. */
+/** The video compressor and view-shot write these at the top of the cache on Android. */
 const LOOSE_VIDEO = /^[0-9a-f-]{36}(-streamable)?\.mp4$/;
+const LOOSE_SHOT = /^ReactNative-snapshot-image/;
 
 // Never kept, since iOS moves the app's container on an update.
 export const pool = (): Directory => new Directory(Paths.document, 'images');
@@ -112,13 +112,20 @@ export const removeTemp = async (uri: string): Promise<void> => {
   discard(folder.parentDirectory.name === TEMP ? folder : file);
 };
 
-export const removeLooseVideos = (): void =>
+const removeLoose = (names: RegExp): void =>
   Paths.cache
     .list()
-    .filter(({ name }) => LOOSE_VIDEO.test(name))
+    .filter(({ name }) => names.test(name))
     .forEach(discard);
 
-export const clearCache = async (): Promise<void> => {
+export const removeLooseVideos = (): void => removeLoose(LOOSE_VIDEO);
+
+/** Android makes a view's file before it draws the view, and leaves it if that fails. */
+export const removeLooseShots = (): void => removeLoose(LOOSE_SHOT);
+
+export const clearCache = async ({ keepScans = false } = {}): Promise<void> => {
   removeLooseVideos();
-  for (const name of CACHE_FOLDERS) discard(new Directory(Paths.cache, name));
+  removeLooseShots();
+  for (const name of [...CACHE_FOLDERS, ...(keepScans ? [] : [SCAN_FOLDER])])
+    discard(new Directory(Paths.cache, name));
 };

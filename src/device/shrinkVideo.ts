@@ -1,9 +1,10 @@
 import { File, FileMode } from 'expo-file-system';
 import { Video } from 'react-native-compressor';
+import { despiteBackground } from '@/device/despiteBackground';
 import { copyToTemp, needRoomFor, removeLooseVideos } from '@/device/files';
-import { durationOf } from '@/device/frames/durationOf';
 import type { OpenFile } from '@/device/mp4Boxes';
 import { blankNotes, hasSound } from '@/device/mp4Boxes';
+import { nativeModule } from '@/device/nativeModule';
 import {
   NO_PICTURE,
   refuseAsDamaged,
@@ -43,6 +44,7 @@ const compress = (
   bitrate: number,
   job: Job,
 ): Promise<string> => {
+  stopIfCancelled(job);
   let id = '';
   const cancel = (): void => Video.cancelCompression(id);
   job.signal.addEventListener('abort', cancel);
@@ -58,9 +60,7 @@ const compress = (
     },
     // A cancellation is ignored until the work has begun, so it is repeated.
     (share) => (job.signal.aborted ? cancel() : job.onProgress(share)),
-  )
-    .catch(refuseAsDamaged)
-    .finally(() => job.signal.removeEventListener('abort', cancel));
+  ).finally(() => job.signal.removeEventListener('abort', cancel));
 };
 
 /** An H.264 copy in the cache: upright, with its sound, and without its location. */
@@ -71,16 +71,19 @@ export const shrinkVideo = async (
 ): Promise<string> => {
   const source = new File(uri);
   // The compressor's own probe never answers on iOS if there is no picture.
-  const seconds = await durationOf(uri).catch(refuseAsDamaged);
+  const seconds = await nativeModule().videoSeconds(uri).catch(refuseAsDamaged);
   if (!(seconds > 0)) throw new UnreadableVideo(NO_PICTURE);
   const bitrate = target.bitrate((8 * source.size) / seconds);
   // The compressor's file, and its copy.
   needRoomFor((2 * bitrate * seconds) / 8);
-  stopIfCancelled(job);
 
   let output: File | undefined;
   try {
-    output = new File(await compress(uri, target.longSide, bitrate, job));
+    output = new File(
+      await despiteBackground(() =>
+        compress(uri, target.longSide, bitrate, job),
+      ).catch(refuseAsDamaged),
+    );
     stopIfCancelled(job);
     // Android leaves out, without a word, sound that it can't copy.
     if (

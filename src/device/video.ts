@@ -1,14 +1,12 @@
-import { Platform } from 'react-native';
-import { durationOf } from '@/device/frames/durationOf';
-import type { Grabbed, Grabber } from '@/device/frames/Grabber';
-import { grabWithPlayer } from '@/device/frames/grabWithPlayer';
-import { grabWithThumbnails } from '@/device/frames/grabWithThumbnails';
+import { grabFrame } from '@/device/frames/grabFrame';
+import type { Grabbed } from '@/device/frames/grabFrame';
 import { inTurn } from '@/device/frames/inTurn';
 import {
   frameBytes,
   framePicture,
   framePixels,
 } from '@/device/frames/resizeFrame';
+import { nativeModule } from '@/device/nativeModule';
 import type { ShownVideo } from '@/device/types';
 import { refuseAsDamaged, refuseBadLength } from '@/device/unreadableVideo';
 import { clamp } from '@/helpers/clamp';
@@ -21,29 +19,28 @@ const END_MARGINS = [0.005, 0.05, 0.15, 0.5, 1.5, 5];
 
 /** The latest time that has a picture, and that picture. */
 const lastFrame = async (
-  grabber: Grabber,
+  uri: string,
   duration: number,
 ): Promise<[number, Grabbed]> => {
   let failure: unknown;
   for (const margin of END_MARGINS) {
     const seconds = Math.max(0, duration - margin);
     try {
-      return [seconds, await grabber.grab(seconds)];
+      return [seconds, await grabFrame(uri, seconds)];
     } catch (error) {
       failure = error;
     }
   }
-  grabber.release();
   return refuseAsDamaged(failure);
 };
 
 /** Opens a video with the phone's own decoders. Frames stay in native memory until they are small. */
 export const openVideo = async (uri: string): Promise<ShownVideo> => {
-  const duration = await durationOf(uri).catch(refuseAsDamaged);
+  const duration = await nativeModule()
+    .videoSeconds(uri)
+    .catch(refuseAsDamaged);
   refuseBadLength(duration);
-  const grabber =
-    Platform.OS === 'ios' ? grabWithThumbnails(uri) : grabWithPlayer(uri);
-  const [end, last] = await lastFrame(grabber, duration);
+  const [end, last] = await lastFrame(uri, duration);
   const kept = [{ time: end, frame: last }];
 
   const frameAt = async (seconds: number): Promise<Grabbed> => {
@@ -51,7 +48,7 @@ export const openVideo = async (uri: string): Promise<ShownVideo> => {
     const atHand = kept.find((entry) => entry.time === time);
     if (atHand) return atHand.frame;
     if (kept.length === FRAMES_KEPT) await kept.shift()?.frame.release();
-    const frame = await grabber.grab(time).catch(refuseAsDamaged);
+    const frame = await grabFrame(uri, time).catch(refuseAsDamaged);
     kept.push({ time, frame });
     return frame;
   };
@@ -69,7 +66,6 @@ export const openVideo = async (uri: string): Promise<ShownVideo> => {
       framePicture(await frameAt(seconds), side),
     saveFrame: async (seconds) => frameBytes(await frameAt(seconds)),
     close: async () => {
-      grabber.release();
       await Promise.all(kept.splice(0).map(({ frame }) => frame.release()));
     },
   });

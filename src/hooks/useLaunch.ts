@@ -12,7 +12,7 @@ let tidying: Promise<unknown> | undefined;
 // Once a process: Android can mount the app again while a share or an import is under way.
 const tidyOnce = (): Promise<unknown> =>
   (tidying ??= Promise.allSettled([
-    clearCache(),
+    clearCache({ keepScans: true }),
     forgetBrowsing(),
     keepImagesOutOfBackups(),
     // Screens wait for the listing alone, so that nothing they write is on it.

@@ -1,6 +1,7 @@
 import { act } from 'expo-router/testing-library';
-import { listStored, readStored } from '@/device/files';
+import { listStored, readStored, writeTemp } from '@/device/files';
 import { projectStore } from '@/device/projectStore';
+import { openVideo } from '@/device/video';
 import {
   encodeClip,
   H264,
@@ -8,11 +9,13 @@ import {
   SCREEN,
   screenAt,
   scrollingClip,
+  taggedToTurnLeft,
   wholePage,
   wrongRows,
 } from '../support/recordedClip';
 import { decode } from '../support/screenshots';
-import { held } from './doubles/expo-video';
+import { held } from './doubles/nativeModule';
+import { setAppState } from './doubles/phone';
 import {
   cachedFiles,
   choose,
@@ -92,6 +95,9 @@ it('reads to the end of a still video whose sound outlasts its picture', async (
 it('says why a video cannot be read, and deletes the copy', async () => {
   await open({ name: 'notes.mp4', buffer: Buffer.from('Not a video') });
   await screen.findByText(/^Can't read this video. The file is damaged/);
+  phone.taps = [encodeClip('-f lavfi -i sine=d=1')];
+  await press('Choose a recording');
+  await screen.findByText("Can't read this video. The file has no picture.");
   phone.taps = [plainClip(602)];
   await press('Choose a recording');
   await screen.findByText(
@@ -113,4 +119,17 @@ it('leaves nothing behind when cancelled', async () => {
   expect(await projectStore.list()).toEqual([]);
   act(() => screen.unmount());
   await expectAllReleased();
+});
+
+it('gives a turned video upright, and does not blame it for a visit to the background', async () => {
+  const { buffer } = taggedToTurnLeft(plainClip(3));
+  const video = await openVideo(await writeTemp('clip.mp4', buffer));
+  setAppState('background');
+  const frame = video.saveFrame(1);
+  setTimeout(() => setAppState('active'), 50);
+  expect(await decode(Buffer.from(await frame))).toMatchObject({
+    width: 128,
+    height: 64,
+  });
+  await video.close();
 });

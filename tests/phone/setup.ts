@@ -7,12 +7,16 @@ import {
   ReanimatedLogLevel,
 } from 'react-native-reanimated';
 import { supplySystemFonts } from '../support/systemFonts';
-import { phone, resetPhone } from './doubles/phone';
+import { phone, resetPhone, setAppState } from './doubles/phone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock',
   ),
+);
+
+jest.mock('@/device/nativeModule', () =>
+  jest.requireActual('./doubles/nativeModule'),
 );
 
 // The router's test library swaps in this mock, which lacks much that the real module has.
@@ -46,6 +50,7 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   errors.mockClear();
   resetPhone();
+  setAppState('active');
   for (const folder of [Paths.cache, Paths.document])
     folder.list().forEach((entry) => entry.delete());
   await AsyncStorage.clear();

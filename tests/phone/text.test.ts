@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 import { decode, makePlain } from '../support/screenshots';
 import { makeTextChat } from '../support/textChat';
 import { clipboard } from './doubles/expo-clipboard';
+import { extras } from './doubles/nativeModule';
 import { webPage } from './doubles/react-native-webview';
 import { cachedFiles, launch, phone, press, screen, waitFor } from './harness';
 
@@ -18,7 +19,7 @@ const webView = () =>
 /** Reads `file`, with `read` playing Apple Vision or the WebView's page. */
 const extract = async (source, file, read) => {
   phone.taps = [file];
-  if (!android) jest.requireActual('expo-text-extractor').vision.read = read;
+  if (!android) extras.readText = read;
   webPage.receive = async (base64, props) =>
     say(props, {
       kind: 'lines',

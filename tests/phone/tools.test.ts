@@ -1,5 +1,3 @@
-import { File } from 'expo-file-system';
-import sharp from 'sharp';
 import { listStored } from '@/device/files';
 import { projectStore } from '@/device/projectStore';
 import { DEFAULT_SETTINGS } from '@/project/schema';
@@ -16,6 +14,8 @@ import {
   RED,
   turnedPhoto,
 } from '../support/toolFiles';
+import { extras } from './doubles/nativeModule';
+import { setAppState } from './doubles/phone';
 import { compressor } from './doubles/react-native-compressor';
 import {
   cachedFiles,
@@ -28,31 +28,6 @@ import {
   setNumber,
   waitFor,
 } from './harness';
-
-// There is no HEIC encoder here, so the "HEIC" file is a PNG of the pixels that it was given.
-const mockExtras = {
-  canEncodeHeic: async () => true,
-  encodeHeic: jest.fn(async (source, target) =>
-    new File(target).write(
-      await sharp(Buffer.from(new File(source).bytesSync()))
-        .png()
-        .toBuffer(),
-    ),
-  ),
-  excludeFromBackup: jest.fn(async () => {}),
-};
-
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  return Object.create(expo, {
-    requireOptionalNativeModule: {
-      value: (name) =>
-        name === 'ImageExtras'
-          ? mockExtras
-          : expo.requireOptionalNativeModule(name),
-    },
-  });
-});
 
 const open = async (tool: string, picker: string, files) => {
   await launch(`/tools/${tool}`);
@@ -71,8 +46,11 @@ const expectNothingLeft = async () => {
 test('the image folder is kept out of backups at launch', async () => {
   await launch();
   await screen.findByRole('button', { name: 'Long Split' });
-  expect(mockExtras.excludeFromBackup).toHaveBeenCalledWith(
-    expect.stringMatching(/document\/images\/?$/),
+  // Android's manifest turns backups off.
+  expect(phone.notBackedUp).toEqual(
+    process.env.EXPO_OS === 'ios'
+      ? [expect.stringMatching(/document\/images\/?$/)]
+      : [],
   );
 });
 
@@ -123,6 +101,8 @@ test('pieces of a lossy photo are upright, and in the default format', async () 
 });
 
 test('Convert hands upright, flattened pixels to the HEIC encoder, and can share after saving', async () => {
+  phone.writesHeic = true;
+  const encodeHeic = jest.spyOn(extras, 'encodeHeic');
   await open('convert', 'Choose photos', [
     await turnedPhoto(),
     await clearSticker(),
@@ -138,9 +118,7 @@ test('Convert hands upright, flattened pixels to the HEIC encoder, and can share
     'trip copy.heic',
     'sticker copy.heic',
   ]);
-  expect(mockExtras.encodeHeic.mock.calls[0][2]).toBe(
-    DEFAULT_SETTINGS.defaultQuality,
-  );
+  expect(encodeHeic.mock.calls[0][2]).toBe(DEFAULT_SETTINGS.defaultQuality);
   expect([photo.width, photo.height]).toEqual([300, 400]);
   expect(colourAt(sticker, 20, 20)).toEqual([255, 255, 255]);
   await press('Share');
@@ -162,6 +140,9 @@ test('Compress saves a smaller photo without its location', async () => {
 test('a compressed video keeps its sound and orientation, and loses its location', async () => {
   await open('compress', 'Choose videos', [cameraClip(), cameraClip(96_000)]);
   await press('Compress');
+  // The user looks at another app meanwhile.
+  setAppState('background');
+  setTimeout(() => setAppState('active'), 1500);
   await press('Save to Photos');
   await screen.findByText('Saved to Photos');
   const android = process.env.EXPO_OS === 'android';

@@ -148,6 +148,7 @@ it('says why the first shot failed, and can try again', async () => {
   );
   await capture();
   await screen.findByText('The view cannot be captured.');
+  expect(cachedFiles()).toEqual([]);
   await playPage(2);
   await press('Capture');
   expect(await itemsInEditor()).toHaveLength(2);

@@ -65,8 +65,10 @@ export const albumOf = (files: AlbumTestFile[]) => {
       uri: id,
       bytes: bytesAt(id).length,
     }),
-    read: async ({ id }, start, length) => take(id, start, length),
-    digest: async ({ id }) => createHash('md5').update(take(id)).digest('hex'),
+    digest: async ({ id }, start, length) =>
+      createHash('sha256')
+        .update(take(id, start, length))
+        .digest('base64'),
     shrink: async ({ id }, side) => {
       const image = sharp(take(id)).autoOrient();
       const square = { width: side, height: side };

@@ -29,9 +29,8 @@ export interface Album {
   list: (job: Pick<Job, 'signal'>) => Promise<AlbumEntry[]>;
   /** Null if the file is only in the cloud, where it stays. */
   locate: (entry: AlbumEntry) => Promise<AlbumFile | null>;
-  read: (item: AlbumItem, start: number, length: number) => Promise<Uint8Array>;
-  /** A hash of the whole file, made by native code. */
-  digest: (item: AlbumItem) => Promise<string>;
+  /** A hash of a part of the file, made off the JavaScript thread. It fails if the file ends first. */
+  digest: (item: AlbumItem, start: number, length: number) => Promise<string>;
   /** The upright picture squeezed to a square, and the size that it had. */
   shrink: (
     item: AlbumItem,

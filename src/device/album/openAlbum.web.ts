@@ -26,8 +26,9 @@ const shrink: Album['shrink'] = async ({ uri }, side) => {
   return { pixels: { width: side, height: side, rgba }, size };
 };
 
-const digest: Album['digest'] = async ({ uri }) => {
-  const bytes = await (await blobAt(uri)).arrayBuffer();
+const digest: Album['digest'] = async ({ uri }, start, length) => {
+  const part = (await blobAt(uri)).slice(start, start + length);
+  const bytes = await part.arrayBuffer();
   return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)).join();
 };
 
@@ -50,10 +51,6 @@ export const openAlbum = async (): Promise<Album | 'denied' | null> => {
         ...unknown,
       })),
     locate: async ({ id }) => ({ uri: id, bytes: (await blobAt(id)).size }),
-    read: async ({ uri }, start, length) => {
-      const part = (await blobAt(uri)).slice(start, start + length);
-      return new Uint8Array(await part.arrayBuffer());
-    },
     digest,
     shrink,
     // A picked file has no lasting id to remember it by.

@@ -2,7 +2,7 @@ import { AlphaType, Skia } from '@shopify/react-native-skia';
 import type { ImageResult, SaveOptions } from 'expo-image-manipulator';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { needRoomFor, readUri, removeTemp } from '@/device/files';
-import type { Grabbed } from '@/device/frames/Grabber';
+import type { Grabbed } from '@/device/frames/grabFrame';
 import { PICTURE_QUALITY, pictureSize } from '@/device/frames/pictureSize';
 import { readRgba } from '@/device/readRgba';
 import type { Size } from '@/helpers/geometry';

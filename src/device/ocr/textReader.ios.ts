@@ -1,16 +1,8 @@
-import { extractTextFromImage } from 'expo-text-extractor';
-import { removeTemp, writeTemp } from '@/device/files';
+import { nativeModule } from '@/device/nativeModule';
 import type { TextReader } from '@/device/ocr/types';
 
-/** Apple Vision. It reads from a file, and ignores the file's orientation. */
+/** Apple Vision, which tells the language by itself. */
 export const openTextReader = async (): Promise<TextReader> => ({
-  read: async (image) => {
-    const uri = await writeTemp('slice', image);
-    try {
-      return await extractTextFromImage(uri);
-    } finally {
-      await removeTemp(uri);
-    }
-  },
+  read: (image) => nativeModule().readText(image),
   close: () => undefined,
 });

@@ -7,28 +7,24 @@ import { paceOf } from '@/toolbox/cleanup/pace';
 import type { Finder, Search } from '@/toolbox/cleanup/Search';
 
 const SAMPLE_BYTES = 4096;
-/** Hermes hashes about 2 MB a second, so this holds the screen for two frames. */
-const CHUNK_BYTES = 65_536;
-const NATIVE_ABOVE = 16_000_000;
+/** The most that is read between two chances to cancel. */
+const PART_BYTES = 8_000_000;
 
 type Hasher = (album: Album, item: AlbumItem, pace: Pace) => Promise<string>;
 
 /** From the middle: one camera's files start alike. */
-const hashSample: Hasher = async (album, item) => {
+const hashSample: Hasher = (album, item) => {
   const length = Math.min(SAMPLE_BYTES, item.bytes);
-  const start = Math.floor((item.bytes - length) / 2);
-  return sha256(await album.read(item, start, length));
+  return album.digest(item, Math.floor((item.bytes - length) / 2), length);
 };
 
+/** A hash of its parts' hashes, since Hermes itself would take a second for every 2 MB. */
 const hashWhole: Hasher = async (album, item, pace) => {
-  if (item.bytes > NATIVE_ABOVE) return album.digest(item);
   const hash = sha256.create();
-  for (let start = 0; start < item.bytes; start += CHUNK_BYTES) {
+  for (let start = 0; start < item.bytes; start += PART_BYTES) {
     await pace();
-    const length = Math.min(CHUNK_BYTES, item.bytes - start);
-    const chunk = await album.read(item, start, length);
-    if (chunk.length < length) throw new Error(`Can't read ${item.name}`);
-    hash.update(chunk);
+    const length = Math.min(PART_BYTES, item.bytes - start);
+    hash.update(await album.digest(item, start, length));
   }
   return hash.hex();
 };
@@ -80,6 +76,6 @@ export const findDuplicates: Finder = async (items, search) => {
   });
   const sizes = items.map(({ bytes, variant }) => `${bytes} ${variant}`);
   const sameSize = collisions(items, sizes);
-  const likely = await splitBy('sample', hashSample, sameSize, stage(0, 0.1));
-  return splitBy('whole', hashWhole, likely, stage(0.1, 1));
+  const likely = await splitBy('middle', hashSample, sameSize, stage(0, 0.1));
+  return splitBy('parts', hashWhole, likely, stage(0.1, 1));
 };

@@ -63,7 +63,7 @@ describe('duplicates', () => {
 
   test('files that cannot be read are counted, and are not copies of each other', async () => {
     const { album } = albumOf(filesOf({ a: zeros(9), b: zeros(9) }));
-    album.read = () => Promise.reject(new Error('No access'));
+    album.digest = () => Promise.reject(new Error('No access'));
     expect(await scanAlbum(album, 'duplicates', unattended)).toMatchObject({
       groups: [],
       checked: 0,
@@ -74,17 +74,32 @@ describe('duplicates', () => {
   test('a cancelled scan stops, and the next goes on from there', async () => {
     const { album, bytesRead } = albumOf(filesOf({ a: zeros(9), b: zeros(9) }));
     const controller = new AbortController();
-    const read = (...range) => {
+    const digest = (...range) => {
       controller.abort();
-      return album.read(...range);
+      return album.digest(...range);
     };
     const job = { ...unattended, signal: controller.signal };
     await expect(
-      scanAlbum({ ...album, read }, 'duplicates', job),
+      scanAlbum({ ...album, digest }, 'duplicates', job),
     ).rejects.toThrow(Cancelled);
     expect([...bytesRead.keys()]).toEqual(['a']);
     await scanned(album, 'duplicates');
     expect(bytesRead.get('a')).toBe(bytesRead.get('b'));
+  });
+
+  test('a long file is read in parts, and a cancellation stops it between two', async () => {
+    const long = zeros(20_000_000);
+    const { album, bytesRead } = albumOf(filesOf({ a: long, b: long }));
+    const controller = new AbortController();
+    const digest = (item, start, length) => {
+      if (length > 4096) controller.abort();
+      return album.digest(item, start, length);
+    };
+    const job = { ...unattended, signal: controller.signal };
+    await expect(
+      scanAlbum({ ...album, digest }, 'duplicates', job),
+    ).rejects.toThrow(Cancelled);
+    expect(bytesRead.get('a')).toBe(8_004_096);
   });
 
   test('a cache that was cut short or cannot be written changes no result', async () => {

@@ -1,4 +1,4 @@
-import { cacheFile } from './phone';
+import { cacheFile, needCodec } from './phone';
 import { nearest, onScreen, videoAt } from './videoFile';
 
 /** Exact on iOS, the nearest key frame on Android, and always a new full-size JPEG in the cache. */
@@ -8,6 +8,7 @@ export const getThumbnailAsync = async (
 ) => {
   if (!Number.isInteger(time))
     throw new Error('The time is in whole milliseconds');
+  needCodec();
   const video = videoAt(uri);
   const frame =
     process.env.EXPO_OS === 'ios'

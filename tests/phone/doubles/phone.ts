@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 
 export interface LibraryFile {
   name: string;
@@ -38,6 +39,9 @@ const fresh = () => ({
   sheets: [] as LibraryFile[][],
   /** Names that Photos refuses. */
   refuses: null as RegExp | null,
+  writesHeic: false,
+  /** Folders that the app has marked, on iOS. */
+  notBackedUp: [] as string[],
   appStateListeners: new Set<(state: string) => void>(),
 });
 
@@ -46,8 +50,16 @@ export const phone = fresh();
 
 export const resetPhone = () => Object.assign(phone, fresh());
 
-export const setAppState = (state: 'active' | 'inactive' | 'background') =>
+export const setAppState = (state: 'active' | 'inactive' | 'background') => {
+  AppState.currentState = state;
   [...phone.appStateListeners].forEach((listener) => listener(state));
+};
+
+/** iOS lends its video codecs only to the app in front. */
+export const needCodec = () => {
+  if (process.env.EXPO_OS === 'ios' && AppState.currentState === 'background')
+    throw new Error('Operation Interrupted');
+};
 
 /** A system prompt or sheet: iOS calls the app inactive meanwhile, and Android background. */
 export const coverApp = async () => {

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { readClip } from '../../support/readClip';
-import { fileAt } from './phone';
+import { fileAt, needCodec } from './phone';
 
 /** While `endless`, a video is worked on until it is cancelled. */
 export const compressor = { endless: false };
@@ -19,6 +19,7 @@ export const Video = {
     const id = `00000000-0000-4000-8000-${String(++calls).padStart(12, '0')}`;
     const android = process.env.EXPO_OS === 'android';
     options.getCancellationId?.(id);
+    needCodec();
     const { buffer } = fileAt(uri);
     const rate = readClip(
       buffer,

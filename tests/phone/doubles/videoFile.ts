@@ -17,10 +17,14 @@ const decode = (bytes: Uint8Array) => {
     const { streams, frames, format } = JSON.parse(
       run(
         'ffprobe',
-        '-select_streams v -of json -show_entries stream=width,height,duration:frame=pts_time,key_frame:format=duration',
+        '-select_streams v -of json -show_entries stream=width,height,duration:stream_side_data=rotation:frame=pts_time,key_frame:format=duration',
       ).toString(),
     );
-    const { width, height } = streams[0];
+    if (streams.length === 0) return { duration: 0, frames: [] };
+    // ffmpeg turns the frames upright, as both phones do.
+    const [{ width: across, height: down, side_data_list: notes }] = streams;
+    const turned = notes?.some(({ rotation }) => Math.abs(rotation) === 90);
+    const [width, height] = turned ? [down, across] : [across, down];
     const rgb = run(
       'ffmpeg',
       '-an -vsync passthrough -pix_fmt rgb24 -f rawvideo -',
