@@ -33,14 +33,16 @@ const withRoomForProjects = (config: ExpoConfig): ExpoConfig =>
     return gradle;
   });
 
-/** Android's WebView would send Google usage figures, and check each address with it. */
-const withQuietWebView = (config: ExpoConfig): ExpoConfig =>
+const withPrivateManifest = (config: ExpoConfig): ExpoConfig =>
   withAndroidManifest(config, (manifest) => {
     const { addMetaDataItemToMainApplication: add, getMainApplicationOrThrow } =
       AndroidConfig.Manifest;
     const application = getMainApplicationOrThrow(manifest.modResults);
+    // Android's WebView would send Google usage figures, and check each address with it.
     add(application, 'android.webkit.WebView.MetricsOptOut', 'true');
     add(application, 'android.webkit.WebView.EnableSafeBrowsing', 'false');
+    // Or else any library whose own manifest allows backups stops the build.
+    application.$['tools:replace'] = 'android:allowBackup';
     return manifest;
   });
 
@@ -80,7 +82,16 @@ export default (): ExpoConfig => {
     plugins: [
       'expo-router',
       ['expo-dev-client', { addGeneratedScheme: development }],
-      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-build-properties',
+        {
+          ios: { enableSceneSupport: true },
+          // The video compressor's MP3 encoder is left out of the app: see patches/.
+          android: {
+            extraProguardRules: '-dontwarn com.naman14.androidlame.**',
+          },
+        },
+      ],
       [
         'expo-splash-screen',
         {
@@ -111,5 +122,5 @@ export default (): ExpoConfig => {
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
   });
-  return withQuietWebView(config);
+  return withPrivateManifest(config);
 };

@@ -77,7 +77,11 @@ describe('Android', () => {
   });
 
   test('keeps images out of backups, and has room for projects', () => {
-    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+    expect(manifest.$).toHaveProperty('xmlns:tools');
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'tools:replace': 'android:allowBackup',
+    });
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
       key: 'AsyncStorage_db_size_in_MB',
