@@ -11,6 +11,7 @@ import { readPicked } from '@/imaging/importImages';
 import { largestScale } from '@/imaging/planExport';
 import { scaleSize } from '@/imaging/scaleScene';
 import { storeImage } from '@/imaging/storeImage';
+import { verifyChecksums } from '@/imaging/verifyChecksums';
 import { partSuffix, writeInOrder } from '@/imaging/writeInOrder';
 import type { Asset, ImageFormat, Settings } from '@/project/schema';
 import { encodeArea, withPixels } from '@/toolbox/encodeArea';
@@ -31,6 +32,7 @@ export const storeToolImage = async ({
 }: PickedFile): Promise<ToolImage> => {
   try {
     const bytes = await readPicked(uri);
+    await verifyChecksums(bytes);
     const { format, lossless = LOSSLESS.includes(format) } = readHeader(bytes);
     return { ...(await storeImage(bytes)), name: stemOfName(name), lossless };
   } catch (error) {

@@ -1,11 +1,10 @@
 import { joinBytes, textAt, viewOf } from '@/imaging/headers/bytes';
 import type { Header } from '@/imaging/headers/Header';
+import { endOfPicture } from '@/imaging/headers/jpegScans';
 import { orientationOf } from '@/imaging/headers/tiff';
 
-const MARKER = { end: 0xd9, scan: 0xda, exif: 0xe1, icc: 0xe2 };
+const MARKER = { scan: 0xda, exif: 0xe1, icc: 0xe2 };
 const JFIF_AND_ADOBE = [0xe0, 0xee];
-/** Tables, scan headers, line counts, restart intervals and comments. */
-const BETWEEN_SCANS = [0xc4, 0xcc, 0xda, 0xdb, 0xdc, 0xdd, 0xfe];
 const NOT_FRAMES = [0xc4, 0xc8, 0xcc];
 /** "ICC_PROFILE", a zero, this part's number and the number of parts. */
 const ICC_PREFIX_LENGTH = 14;
@@ -35,27 +34,6 @@ const split = (bytes: Uint8Array): { segments: Segment[]; scan: number } => {
   return { segments, scan: at };
 };
 
-/** A stuffed zero, padding or a restart: all that may follow 0xff within a scan. */
-const isInScan = (marker: number): boolean =>
-  marker === 0 || marker === 0xff || marker >> 3 === 0xd0 >> 3;
-
-/** Where the picture ends, or -1 if it is cut short or garbled. A motion photo's video, with its location, comes after. */
-const endOf = (bytes: Uint8Array, scan: number): number => {
-  for (
-    let at = scan;
-    at >= 0 && at < bytes.length;
-    at = bytes.indexOf(0xff, at + 1)
-  ) {
-    const marker = bytes[at + 1];
-    if (marker === MARKER.end) return at + 2;
-    if (isInScan(marker)) continue;
-    if (!BETWEEN_SCANS.includes(marker) && marker >> 4 !== 0xe) return -1;
-    // These segments may hold any bytes.
-    at += 1 + bytes[at + 2] * 256 + bytes[at + 3];
-  }
-  return -1;
-};
-
 const isFrame = ({ marker }: Segment): boolean =>
   marker >> 4 === 0xc && !NOT_FRAMES.includes(marker);
 
@@ -79,14 +57,14 @@ const orientationSegment = (orientation: number): Uint8Array =>
 
 export const readJpeg = (bytes: Uint8Array): Header => {
   const { segments, scan } = split(bytes);
-  const frame = viewOf(segments.find(isFrame)?.data ?? new Uint8Array());
+  const frame = segments.find(isFrame)?.data ?? new Uint8Array();
   return {
     format: 'jpeg',
-    width: frame.getUint16(3),
-    height: frame.getUint16(1),
+    width: viewOf(frame).getUint16(3),
+    height: viewOf(frame).getUint16(1),
     drawable: true,
     cleaned: () => {
-      const end = endOf(bytes, scan);
+      const end = endOfPicture(bytes, scan, frame, segments);
       if (end < 0) return null;
       const orientation = orientationOf(segments.find(isExif)?.data);
       return joinBytes([

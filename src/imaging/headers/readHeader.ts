@@ -1,4 +1,5 @@
 import { textAt, viewOf } from '@/imaging/headers/bytes';
+import { readGif } from '@/imaging/headers/gif';
 import type { Header } from '@/imaging/headers/Header';
 import { readHeif } from '@/imaging/headers/heif';
 import { readJpeg } from '@/imaging/headers/jpeg';
@@ -7,20 +8,6 @@ import { readTiff } from '@/imaging/headers/tiff';
 import { readWebp } from '@/imaging/headers/webp';
 
 export const DAMAGED = 'The file is damaged or incomplete.';
-
-const GIF_TRAILER = 0x3b;
-
-const readGif = (bytes: Uint8Array): Header => ({
-  format: 'gif',
-  width: viewOf(bytes).getUint16(6, true),
-  height: viewOf(bytes).getUint16(8, true),
-  drawable: true,
-  cleaned: () => {
-    // Its last block and the trailer, allowing for a little padding after them.
-    const at = bytes.lastIndexOf(GIF_TRAILER);
-    return bytes[at - 1] === 0 && bytes.length - at < 16 ? bytes : null;
-  },
-});
 
 const readBmp = (bytes: Uint8Array): Header => ({
   format: 'bmp',

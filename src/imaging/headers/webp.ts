@@ -4,6 +4,7 @@ import type { Header } from '@/imaging/headers/Header';
 import { orientationOf } from '@/imaging/headers/tiff';
 
 const NOTES = ['EXIF', 'XMP '];
+const PICTURES = ['VP8 ', 'VP8L', 'ALPH', 'ANMF'];
 
 /** Each of the three kinds of WebP states its size its own way, in the first chunk. */
 const sizeOf = (bytes: Uint8Array): Size => {
@@ -41,6 +42,11 @@ export const readWebp = (bytes: Uint8Array): Header => {
     drawable: orientationOf(dataOf('EXIF')) === 1,
     cleaned: () => {
       if (length > bytes.length) return null;
+      // A chunk that overruns the file is a picture that was cut short, then given a new length.
+      if (
+        chunks.some(({ type, end }) => PICTURES.includes(type) && end > length)
+      )
+        return null;
       const copy = new Uint8Array(bytes.subarray(0, length));
       for (const { type, start, end } of chunks)
         if (NOTES.includes(type)) copy.fill(0, start, end);
