@@ -25,6 +25,9 @@ export const LIMITS = {
   guideGap: 50,
 } as const;
 
+/** Screenshots, even a tablet's, stay under this and need no working copies. */
+export const BIG_PIXELS = 6_000_000;
+
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
 export type Space = keyof typeof SPACE;
@@ -37,6 +40,9 @@ export const TYPE_SIZE = {
   body: 16,
   caption: 13,
 } as const;
+
+/** The most that text grows with the system's setting: in a page, in a dock, and in a bar of one line. */
+export const TEXT_GROWTH = { page: 2, dock: 1.5, bar: 1.2 } as const;
 
 export const FONT = {
   heading: 'Signika_600SemiBold',

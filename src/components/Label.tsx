@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { use } from 'react';
 import type { TextProps } from 'react-native';
 import { StyleSheet, Text } from 'react-native';
 import { FONT, TYPE_SIZE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
+import { TextGrowth } from '@/hooks/useTextScale';
 
 export type Tone =
   'text' | 'muted' | 'accent' | 'onAccent' | 'warning' | 'danger';
@@ -22,6 +24,7 @@ export const Label = ({
   return (
     <Text
       role={kind === 'display' || kind === 'title' ? 'heading' : undefined}
+      maxFontSizeMultiplier={use(TextGrowth)}
       style={[
         styles[kind],
         { color: palette[tone] },

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 
 const LOOKS = {
@@ -46,6 +47,7 @@ export const Notice = ({
 }): ReactElement => {
   const palette = usePalette();
   const look = LOOKS[kind];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   const cramped =
     useWindowDimensions().width < NARROW && Boolean(children && onDismiss);
   return (

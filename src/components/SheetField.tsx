@@ -2,11 +2,12 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { FONT, RADIUS, SPACE, TYPE_SIZE } from '@/constants';
+import { Field } from '@/components/Field';
+import { RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 
 // The sheet's own field lifts it above the keyboard, but throws on blur in a browser.
-const Field = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
+const Input = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 // A browser would scroll the page to a field that is still sliding in.
 const FOCUS = Platform.select<object>({
@@ -24,14 +25,11 @@ export const SheetField = ({
   const palette = usePalette();
   return (
     <Field
-      placeholderTextColor={palette.muted}
+      as={Input}
       style={[
         styles.field,
         props.multiline && styles.lines,
-        {
-          color: palette.text,
-          borderColor: invalid ? palette.danger : palette.accent,
-        },
+        { borderColor: invalid ? palette.danger : palette.accent },
       ]}
       {...props}
       {...FOCUS}
@@ -46,8 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     outlineWidth: 0,
     outlineStyle: 'solid',
-    fontFamily: FONT.body,
-    fontSize: TYPE_SIZE.body,
   },
   lines: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
 });

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Box } from '@/components/Box';
+import { Field } from '@/components/Field';
 import { Label } from '@/components/Label';
-import { Tappable } from '@/components/Tappable';
-import { FONT, RADIUS, SPACE, TOUCH_SIZE, TYPE_SIZE } from '@/constants';
+import { RadioGroup } from '@/components/RadioGroup';
+import { RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 
 const COLOURS = [
-  { label: 'White', hex: '#ffffff' },
-  { label: 'Black', hex: '#111111' },
-  { label: 'Red', hex: '#e5484d' },
-  { label: 'Yellow', hex: '#ffc53d' },
-  { label: 'Green', hex: '#30a46c' },
-  { label: 'Blue', hex: '#0f7ae5' },
-  { label: 'Teal', hex: '#1c4b4f' },
-  { label: 'Grey', hex: '#d9dede' },
+  { label: 'White', value: '#ffffff' },
+  { label: 'Black', value: '#111111' },
+  { label: 'Red', value: '#e5484d' },
+  { label: 'Yellow', value: '#ffc53d' },
+  { label: 'Green', value: '#30a46c' },
+  { label: 'Blue', value: '#0f7ae5' },
+  { label: 'Teal', value: '#1c4b4f' },
+  { label: 'Grey', value: '#d9dede' },
 ];
 
 /** A few colours, and a field for any other. */
@@ -29,6 +31,7 @@ export const Swatches = ({
   onChange: (colour: string) => void;
 }): ReactElement => {
   const palette = usePalette();
+  const textScale = useTextScale();
   const [typed, setTyped] = useState<string | null>(null);
   const type = (text: string): void => {
     setTyped(text);
@@ -44,29 +47,26 @@ export const Swatches = ({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <Box row role="radiogroup" aria-label={label}>
-          {COLOURS.map((colour) => (
-            <Tappable
-              key={colour.hex}
-              role="radio"
-              aria-label={colour.label}
-              aria-checked={colour.hex === value}
-              onPress={() => onChange(colour.hex)}
+        <RadioGroup
+          label={label}
+          choices={COLOURS}
+          value={value}
+          onChange={onChange}
+          choiceStyle={(chosen) => [
+            styles.ring,
+            chosen && { borderColor: palette.accent },
+          ]}
+        >
+          {(colour) => (
+            <View
               style={[
-                styles.ring,
-                colour.hex === value && { borderColor: palette.accent },
+                styles.swatch,
+                { backgroundColor: colour.value, borderColor: palette.muted },
               ]}
-            >
-              <View
-                style={[
-                  styles.swatch,
-                  { backgroundColor: colour.hex, borderColor: palette.muted },
-                ]}
-              />
-            </Tappable>
-          ))}
-        </Box>
-        <TextInput
+            />
+          )}
+        </RadioGroup>
+        <Field
           aria-label={`${label} as a hex code`}
           value={typed ?? value}
           autoCapitalize="none"
@@ -74,10 +74,7 @@ export const Swatches = ({
           selectTextOnFocus
           onChangeText={type}
           onBlur={() => setTyped(null)}
-          style={[
-            styles.field,
-            { color: palette.text, backgroundColor: palette.raised },
-          ]}
+          style={[styles.field, { width: 104 * textScale }]}
         />
       </ScrollView>
     </Box>
@@ -85,7 +82,7 @@ export const Swatches = ({
 };
 
 const styles = StyleSheet.create({
-  name: { minWidth: 64 },
+  name: { minWidth: 64, flexShrink: 0 },
   ring: {
     padding: 4,
     borderWidth: 2,
@@ -97,13 +94,5 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.pill,
   },
-  field: {
-    width: 104,
-    minHeight: TOUCH_SIZE,
-    marginLeft: SPACE.xs,
-    borderRadius: RADIUS.sm,
-    fontFamily: FONT.body,
-    fontSize: TYPE_SIZE.body,
-    textAlign: 'center',
-  },
+  field: { marginLeft: SPACE.xs, textAlign: 'center' },
 });

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import type { Tone } from '@/components/Label';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { RADIUS, SPACE } from '@/constants';
+import { RADIUS, SPACE, TEXT_GROWTH } from '@/constants';
 
 /** An icon over its name, sharing a row equally with others. */
 export const ToolButton = ({
@@ -31,7 +31,7 @@ export const ToolButton = ({
       kind="caption"
       tone={tone}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={TEXT_GROWTH.bar}
     >
       {label}
     </Label>

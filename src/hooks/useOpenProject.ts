@@ -25,7 +25,7 @@ export const useOpenProject = (
         if (!wanted) return;
         if (!stored) setProblem('This project is no longer on this device.');
         else if ('damaged' in stored)
-          setProblem('This project is damaged and can’t be opened.');
+          setProblem("This project is damaged and can't be opened.");
         else store.set(historyAtom, startHistory(stored));
       },
       (error: unknown) => setProblem(messageOf(error)),

@@ -107,7 +107,7 @@ test('a damaged record hides no other, and is kept as it is', async () => {
   await stored('Sound');
   await AsyncStorage.setItem(`project:${id}`, '{"version":1,"id"');
   await launch(`/project/${id}`);
-  await screen.findByText(/damaged and can’t be opened/);
+  await screen.findByText(/damaged and can't be opened/);
   await press('Back to projects');
   await screen.findByText('Sound');
   await screen.findByText('Damaged project');

@@ -7,7 +7,7 @@ import { SCAN_CHOICES, SCAN_WORDS } from '@/components/Cleanup/scans';
 import { Notice } from '@/components/Notice';
 import { Pills } from '@/components/Pills';
 import { ToolIntro } from '@/components/Tool/ToolIntro';
-import { ToolOption } from '@/components/Tool/ToolOption';
+import { OptionGroup } from '@/components/OptionGroup';
 import { ToolPage } from '@/components/Tool/ToolPage';
 import { SCANS_PICKED_FILES } from '@/device/album/openAlbum';
 import { useCleanup } from '@/hooks/useCleanup';
@@ -60,7 +60,7 @@ export const CleanupScreen = (): ReactElement => {
       }
     >
       <ToolIntro tool="cleanup" title="Free up space" message={WORDS.message} />
-      <ToolOption
+      <OptionGroup
         label="Look for"
         hint={SCAN_WORDS[kind].hint}
         disabled={runner.progress !== null}
@@ -71,7 +71,7 @@ export const CleanupScreen = (): ReactElement => {
           value={kind}
           onChange={setKind}
         />
-      </ToolOption>
+      </OptionGroup>
     </ToolPage>
   );
 };

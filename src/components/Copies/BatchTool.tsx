@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { CopyList } from '@/components/Copies/CopyList';
 import { DeliveryActions } from '@/components/DeliveryActions';
 import { ToolIntro } from '@/components/Tool/ToolIntro';
-import { ToolOption } from '@/components/Tool/ToolOption';
+import { OptionGroup } from '@/components/OptionGroup';
 import { ToolPage } from '@/components/Tool/ToolPage';
 import type { ToolName } from '@/components/Tool/tools';
 import { TOOLS } from '@/components/Tool/tools';
@@ -78,9 +78,9 @@ export const BatchTool = ({
         )
       }
     >
-      <ToolOption {...option} disabled={busy}>
+      <OptionGroup {...option} disabled={busy}>
         {children}
-      </ToolOption>
+      </OptionGroup>
       <CopyList originals={originals} batch={batch} busy={busy} />
     </ToolPage>
   );

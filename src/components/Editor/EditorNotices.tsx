@@ -4,16 +4,18 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectionAtom } from '@/atoms/editor';
+import { AwayWhileTyping } from '@/components/AwayWhileTyping';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Progress } from '@/components/Progress';
-import { COLUMN_WIDTH, SPACE } from '@/constants';
+import { COLUMN_WIDTH, SPACE, TEXT_GROWTH } from '@/constants';
 import { countOf } from '@/helpers/countOf';
 import type { AddToProject } from '@/hooks/useAddToProject';
 import { useAutosave } from '@/hooks/useAutosave';
 import type { LineUp } from '@/hooks/useLineUp';
 import { useLossGuard } from '@/hooks/useLossGuard';
+import { TextGrowth } from '@/hooks/useTextScale';
 import type { Project } from '@/project/schema';
 
 /** What the Editor has to say, above the image: one thing at a time, the most pressing first. */
@@ -46,7 +48,7 @@ export const EditorNotices = ({
       return (
         <Notice
           kind="error"
-          title="Your last change isn’t saved"
+          title="Your last change isn't saved"
           message={saving.error}
         >
           {loss.asking && (
@@ -126,7 +128,15 @@ export const EditorNotices = ({
   };
 
   const notice = pick();
-  return notice && <Box style={styles.notices}>{notice}</Box>;
+  return (
+    notice && (
+      <AwayWhileTyping>
+        <Box style={styles.notices}>
+          <TextGrowth value={TEXT_GROWTH.dock}>{notice}</TextGrowth>
+        </Box>
+      </AwayWhileTyping>
+    )
+  );
 };
 
 const styles = StyleSheet.create({

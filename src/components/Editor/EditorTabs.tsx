@@ -2,6 +2,7 @@ import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectionAtom } from '@/atoms/editor';
+import { AwayWhileTyping } from '@/components/AwayWhileTyping';
 import { Box } from '@/components/Box';
 import { FramePanel } from '@/components/Editor/FramePanel';
 import { LayoutPanel } from '@/components/Editor/LayoutPanel';
@@ -45,6 +46,7 @@ export const EditorTabs = ({
   return (
     <Box
       style={[
+        styles.controls,
         hidden && styles.hidden,
         (tab === 'annotate' || tab === 'redact') && styles.withoutStrip,
       ]}
@@ -55,32 +57,35 @@ export const EditorTabs = ({
       {tab === 'frame' && <FramePanel value={project.frameStyle} />}
       {tab === 'annotate' && <AnnotatePanel mark={mark} pens={pens} />}
       {tab === 'redact' && <RedactPanel mark={mark} pens={pens} />}
-      <Box
-        row
-        role="tablist"
-        style={[styles.tabs, { borderColor: palette.line }]}
-      >
-        {TABS.map(({ label, value, icon }) => (
-          <ToolButton
-            key={value}
-            role="tab"
-            aria-selected={value === tab}
-            label={label}
-            icon={icon}
-            tone={value === tab ? 'accent' : 'muted'}
-            fill={value === tab ? palette.accentWash : undefined}
-            onPress={() => {
-              select(null);
-              onTab(value);
-            }}
-          />
-        ))}
-      </Box>
+      <AwayWhileTyping>
+        <Box
+          row
+          role="tablist"
+          style={[styles.tabs, { borderColor: palette.line }]}
+        >
+          {TABS.map(({ label, value, icon }) => (
+            <ToolButton
+              key={value}
+              role="tab"
+              aria-selected={value === tab}
+              label={label}
+              icon={icon}
+              tone={value === tab ? 'accent' : 'muted'}
+              fill={value === tab ? palette.accentWash : undefined}
+              onPress={() => {
+                select(null);
+                onTab(value);
+              }}
+            />
+          ))}
+        </Box>
+      </AwayWhileTyping>
     </Box>
   );
 };
 
 const styles = StyleSheet.create({
+  controls: { flexShrink: 1 },
   hidden: { display: 'none' },
   withoutStrip: { paddingTop: SPACE.sm },
   tabs: { padding: SPACE.xs, borderTopWidth: StyleSheet.hairlineWidth },

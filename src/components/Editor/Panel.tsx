@@ -15,7 +15,8 @@ export const Panel = ({
   const { height } = useWindowDimensions();
   return (
     <ScrollView
-      keyboardShouldPersistTaps="handled"
+      // A tap first leaves the field, so that a typed number goes to what it was typed for.
+      keyboardShouldPersistTaps="never"
       style={{ maxHeight: height * most }}
       contentContainerStyle={styles.content}
     >

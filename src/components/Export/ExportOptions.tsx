@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { FormatPills } from '@/components/FormatPills';
-import { Label } from '@/components/Label';
+import { OptionGroup } from '@/components/OptionGroup';
 import type { Choice } from '@/components/Pills';
 import { Pills } from '@/components/Pills';
 import { Slider } from '@/components/Slider';
@@ -34,9 +33,8 @@ export const ExportOptions = ({
   disabled: boolean;
   onChange: (changes: Partial<ExportChoices>) => void;
 }): ReactElement => (
-  <Box gap="md" aria-hidden={disabled} style={disabled && styles.disabled}>
-    <Box gap="sm">
-      <Label kind="strong">Format</Label>
+  <Box gap="md">
+    <OptionGroup label="Format" disabled={disabled}>
       <FormatPills
         value={format}
         onChange={(chosen) => onChange({ format: chosen })}
@@ -52,9 +50,8 @@ export const ExportOptions = ({
           onChange={(chosen) => onChange({ quality: chosen })}
         />
       )}
-    </Box>
-    <Box gap="sm">
-      <Label kind="strong">Scale</Label>
+    </OptionGroup>
+    <OptionGroup label="Scale" disabled={disabled}>
       <Pills
         label="Scale"
         choices={scaleChoices(fitScale)}
@@ -64,10 +61,6 @@ export const ExportOptions = ({
           onChange({ scale: SCALES.includes(chosen) ? chosen : 1 })
         }
       />
-    </Box>
+    </OptionGroup>
   </Box>
 );
-
-const styles = StyleSheet.create({
-  disabled: { opacity: 0.38, pointerEvents: 'none' },
-});

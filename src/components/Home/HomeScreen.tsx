@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/Box';
+import { HeaderActions } from '@/components/HeaderActions';
 import { NewButtons } from '@/components/Home/NewButtons';
 import { NoProjects } from '@/components/Home/NoProjects';
 import { ProjectMenu } from '@/components/Home/ProjectMenu';
@@ -17,11 +18,13 @@ import { COLUMN_WIDTH, SPACE } from '@/constants';
 import { useProjects } from '@/hooks/useProjects';
 
 const SettingsButton = (): ReactElement => (
-  <IconButton
-    label="Settings"
-    icon="settings-outline"
-    onPress={() => router.navigate('/settings')}
-  />
+  <HeaderActions>
+    <IconButton
+      label="Settings"
+      icon="settings-outline"
+      onPress={() => router.navigate('/settings')}
+    />
+  </HeaderActions>
 );
 
 export const HomeScreen = (): ReactElement => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Label } from '@/components/Label';
+import { FieldNote } from '@/components/FieldNote';
 import { SheetField } from '@/components/SheetField';
 import { LIMITS } from '@/constants';
 import { projectNameSchema } from '@/project/schema';
@@ -33,14 +33,10 @@ export const RenameForm = ({
         onSubmitEditing={save}
         invalid={Boolean(error)}
       />
-      <Label
-        kind="caption"
-        tone={error ? 'danger' : 'muted'}
-        role={error ? 'alert' : undefined}
-      >
-        {error?.issues[0].message ??
-          `${typed.trim().length} of ${LIMITS.nameLength} characters`}
-      </Label>
+      <FieldNote
+        problem={error?.issues[0].message}
+        hint={`${typed.trim().length} of ${LIMITS.nameLength} characters`}
+      />
       <Button
         kind="primary"
         label="Save"

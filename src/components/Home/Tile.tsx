@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
@@ -7,6 +7,7 @@ import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
 import { RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 
 /** A button in a wrapping row. Two fit across a phone, or one with large text. */
 export const Tile = ({
@@ -25,14 +26,14 @@ export const Tile = ({
   onPress: () => void;
 }): ReactElement => {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <Tappable
       aria-label={label}
       style={[
         styles.tile,
         {
-          flexBasis: 136 * fontScale,
+          flexBasis: 136 * textScale,
           backgroundColor: quiet ? palette.raised : palette.accentWash,
         },
       ]}

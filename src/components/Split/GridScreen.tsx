@@ -6,7 +6,7 @@ import { DeliveryActions } from '@/components/DeliveryActions';
 import { Pills } from '@/components/Pills';
 import { ImageStage } from '@/components/Tool/ImageStage';
 import { ImageTool } from '@/components/Tool/ImageTool';
-import { ToolOption } from '@/components/Tool/ToolOption';
+import { OptionGroup } from '@/components/OptionGroup';
 import { ToolPage } from '@/components/Tool/ToolPage';
 import { formatSize } from '@/helpers/formatSize';
 import { boundsOf } from '@/helpers/geometry';
@@ -59,7 +59,7 @@ const GridForm = ({
         onChoose={chooser.choose}
         drawOver={(canvas) => dimOutside(canvas, boundsOf(image), crop)}
       />
-      <ToolOption
+      <OptionGroup
         disabled={busy}
         hint={`${size.height < crop.height ? 'Reduced to fit: ' : ''}${formatSize(size)}, as ${FORMATS[encoding.format].label}`}
       >
@@ -72,7 +72,7 @@ const GridForm = ({
             setRatio(chosen);
           }}
         />
-      </ToolOption>
+      </OptionGroup>
     </ToolPage>
   );
 };

@@ -6,7 +6,7 @@ import { SplitActions } from '@/components/Split/SplitActions';
 import { SplitOptions } from '@/components/Split/SplitOptions';
 import { SplitStage } from '@/components/Split/SplitStage';
 import { ImageTool } from '@/components/Tool/ImageTool';
-import { ToolOption } from '@/components/Tool/ToolOption';
+import { OptionGroup } from '@/components/OptionGroup';
 import { ToolPage } from '@/components/Tool/ToolPage';
 import { useDelivery } from '@/hooks/useDelivery';
 import { useSplit } from '@/hooks/useSplit';
@@ -55,7 +55,7 @@ const SplitForm = ({
         onChoose={chooser.choose}
       />
       {areas.length > 1 && (
-        <ToolOption
+        <OptionGroup
           disabled={busy}
           hint={describePieces(areas, encoding.format)}
         >
@@ -67,7 +67,7 @@ const SplitForm = ({
               split.change(changes);
             }}
           />
-        </ToolOption>
+        </OptionGroup>
       )}
     </ToolPage>
   );

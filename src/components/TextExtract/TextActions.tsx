@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { TextExtract } from '@/hooks/useTextExtract';
 
 export const TextActions = ({
@@ -11,8 +12,9 @@ export const TextActions = ({
 }): ReactElement => {
   const shared = { disabled: !text?.trim(), style: styles.button };
   const copied = outcome === 'copied';
+  useAnnouncement(copied ? 'Copied' : null);
   return (
-    <Box row gap="sm" aria-live="polite">
+    <Box row gap="sm">
       <Button label="Share" icon="share-outline" onPress={share} {...shared} />
       <Button
         label={copied ? 'Copied' : 'Copy'}

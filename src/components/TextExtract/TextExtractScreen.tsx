@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AwayWhileTyping } from '@/components/AwayWhileTyping';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SourceButtons } from '@/components/TextExtract/SourceButtons';
@@ -60,7 +61,7 @@ export const TextExtractScreen = (): ReactElement => {
         />
       ) : (
         <>
-          {sources}
+          <AwayWhileTyping>{sources}</AwayWhileTyping>
           <TextField
             value={text}
             readOnly={runner.progress !== null}

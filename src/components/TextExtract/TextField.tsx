@@ -1,27 +1,21 @@
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
-import { StyleSheet, TextInput } from 'react-native';
-import { FONT, RADIUS, SPACE, TYPE_SIZE } from '@/constants';
-import { usePalette } from '@/hooks/usePalette';
+import { StyleSheet } from 'react-native';
+import { Field } from '@/components/Field';
+import { RADIUS, SPACE } from '@/constants';
 
 /** Fills the room that is left, and scrolls within itself. */
 export const TextField = (
   props: Pick<TextInputProps, 'value' | 'readOnly' | 'onChangeText'>,
-): ReactElement => {
-  const palette = usePalette();
-  return (
-    <TextInput
-      multiline
-      aria-label="Recognised text"
-      autoCorrect={false}
-      style={[
-        styles.field,
-        { color: palette.text, backgroundColor: palette.raised },
-      ]}
-      {...props}
-    />
-  );
-};
+): ReactElement => (
+  <Field
+    multiline
+    aria-label="Recognised text"
+    autoCorrect={false}
+    style={styles.field}
+    {...props}
+  />
+);
 
 const styles = StyleSheet.create({
   field: {
@@ -29,8 +23,6 @@ const styles = StyleSheet.create({
     height: 120,
     padding: SPACE.md,
     borderRadius: RADIUS.md,
-    fontFamily: FONT.body,
-    fontSize: TYPE_SIZE.body,
     lineHeight: 24,
     textAlignVertical: 'top',
   },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Label } from '@/components/Label';
-import { FONT, RADIUS, SPACE, TOUCH_SIZE, TYPE_SIZE } from '@/constants';
+import { Field } from '@/components/Field';
+import { FieldNote } from '@/components/FieldNote';
+import { RADIUS, SPACE } from '@/constants';
 import type { Browser } from '@/hooks/useBrowser';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -21,10 +22,9 @@ export const AddressBar = ({
     <View>
       <Box gap="xs" style={styles.bar}>
         <Box row gap="sm">
-          <TextInput
+          <Field
             aria-label="Web address"
             placeholder="Web address"
-            placeholderTextColor={palette.muted}
             value={browser.typed}
             readOnly={disabled}
             autoFocus
@@ -40,11 +40,7 @@ export const AddressBar = ({
             onSubmitEditing={browser.load}
             style={[
               styles.field,
-              {
-                color: palette.text,
-                backgroundColor: palette.raised,
-                borderColor: refusal ? palette.danger : palette.line,
-              },
+              { borderColor: refusal ? palette.danger : palette.line },
             ]}
           />
           <Button
@@ -55,14 +51,9 @@ export const AddressBar = ({
           />
         </Box>
         {refusal !== null && (
-          <Label
-            kind="caption"
-            tone="danger"
-            role="alert"
-            style={styles.refusal}
-          >
-            {refusal}
-          </Label>
+          <View style={styles.refusal}>
+            <FieldNote problem={refusal} />
+          </View>
         )}
       </Box>
       <View style={[styles.line, { backgroundColor: palette.line }]}>
@@ -94,12 +85,9 @@ const styles = StyleSheet.create({
   field: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_SIZE,
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
-    fontFamily: FONT.body,
-    fontSize: TYPE_SIZE.body,
   },
   refusal: { paddingHorizontal: SPACE.md },
   line: { height: 2 },

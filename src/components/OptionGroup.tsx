@@ -4,7 +4,7 @@ import { Box } from '@/components/Box';
 import { Label } from '@/components/Label';
 
 /** A named group of controls, with a line beneath on what the choice does. */
-export const ToolOption = ({
+export const OptionGroup = ({
   label,
   hint,
   disabled = false,
