@@ -11,3 +11,22 @@ export const oncePer = <Input extends object, Result>(
     return result;
   };
 };
+
+/** The same for an object and some plain values, of which only the last are remembered. */
+export const lastPer = <
+  Input extends object,
+  Rest extends (string | number)[],
+  Result,
+>(
+  compute: (input: Input, ...rest: Rest) => Result,
+): ((input: Input, ...rest: Rest) => Result) => {
+  const known = new WeakMap<Input, { key: string; result: Result }>();
+  return (input, ...rest) => {
+    const key = rest.join();
+    const found = known.get(input);
+    if (found?.key === key) return found.result;
+    const result = compute(input, ...rest);
+    known.set(input, { key, result });
+    return result;
+  };
+};
