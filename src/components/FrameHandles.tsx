@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { Live } from '@/atoms/live';
 import { RADIUS, TOUCH_SIZE } from '@/constants';
 import type { Point, Rect } from '@/helpers/geometry';
 import { resizeRect } from '@/helpers/resizeRect';
@@ -101,11 +102,12 @@ const Handle = ({
 /** A rectangle on the stage whose edges or corners can be dragged within `bounds`. */
 export const FrameHandles = ({
   grips,
+  live,
   ...frame
-}: Frame & { grips: keyof typeof GRIPS }): ReactElement => {
+}: Frame & { grips: keyof typeof GRIPS; live: Live<Rect> }): ReactElement => {
   const palette = usePalette();
   const { outset = 0 } = frame;
-  const place = useShared(frame.rect);
+  const place = useShared(frame.rect, live);
   const { camera } = frame.viewport;
   const outline = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();

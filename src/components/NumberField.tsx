@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import type { Live } from '@/atoms/live';
+import { mapLive } from '@/atoms/live';
 import { FONT, RADIUS, TOUCH_SIZE, TYPE_SIZE } from '@/constants';
+import { useLiveText } from '@/hooks/useLiveText';
 import { usePalette } from '@/hooks/usePalette';
 
 /** Shows a number, and reports a typed one when the field is left. */
 export const NumberField = ({
   label,
   value,
+  live,
   decimal = false,
   disabled = false,
   onChange,
 }: {
   label: string;
   value: number;
+  live?: Live<number>;
   decimal?: boolean;
   disabled?: boolean;
   onChange: (value: number) => void;
@@ -21,6 +26,10 @@ export const NumberField = ({
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string | null>(null);
+  const [text, ref] = useLiveText(
+    typed ?? String(value),
+    live && mapLive(live, String),
+  );
 
   const finish = (): void => {
     // Many keypads have a decimal comma.
@@ -32,7 +41,8 @@ export const NumberField = ({
   return (
     <TextInput
       aria-label={label}
-      value={typed ?? String(value)}
+      ref={ref}
+      value={text}
       editable={!disabled}
       inputMode={decimal ? 'decimal' : 'numeric'}
       enterKeyHint="done"

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Live } from '@/atoms/live';
+import { mapLive } from '@/atoms/live';
 import { Box } from '@/components/Box';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { NumberField } from '@/components/NumberField';
 import { SliderTrack } from '@/components/SliderTrack';
 import { clamp } from '@/helpers/clamp';
+import { useLive } from '@/hooks/useLive';
 
 const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -16,6 +19,7 @@ export const Slider = ({
   label,
   unit = 'px',
   value,
+  live,
   min = 0,
   max,
   step = 1,
@@ -28,6 +32,8 @@ export const Slider = ({
   label: string;
   unit?: string;
   value: number;
+  /** For a value that other drags change too. It must then follow `onSlide`. */
+  live?: Live<number>;
   min?: number;
   max: number;
   step?: number;
@@ -39,11 +45,24 @@ export const Slider = ({
   onSlide?: (value: number) => void;
   onChange: (value: number) => void;
 }): ReactElement => {
+  const [slid, setSlid] = useLive<number>();
+  const shown = live ?? slid;
   // Dividing by the inverse keeps tenths free of floating-point tails.
   const legal = (raw: number): number =>
     clamp(Math.round(raw / step) / (1 / step), min, max);
   const slidTo = (share: number): number =>
     snap(legal(min + share * (max - min)));
+  const slide = (share: number): void => {
+    const to = slidTo(share);
+    setSlid(to);
+    onSlide?.(to);
+  };
+  const release = (share: number): void => {
+    onChange(slidTo(share));
+    setSlid(null);
+  };
+  const shareOf = (number: number): number =>
+    max > min ? (number - min) / (max - min) : 0;
   const stepBy = (steps: number): void => onChange(legal(value + steps * step));
 
   return (
@@ -74,10 +93,11 @@ export const Slider = ({
         style={[styles.track, disabled && styles.disabled]}
       >
         <SliderTrack
-          share={max > min ? (value - min) / (max - min) : 0}
+          share={shareOf(value)}
+          live={mapLive(shown, shareOf)}
           disabled={disabled}
-          onSlide={(share) => onSlide?.(slidTo(share))}
-          onRelease={(share) => onChange(slidTo(share))}
+          onSlide={slide}
+          onRelease={release}
         />
       </View>
       {nudge && (
@@ -91,6 +111,7 @@ export const Slider = ({
       <NumberField
         label={`${label} in ${unit}`}
         value={value}
+        live={shown}
         decimal={step < 1}
         disabled={disabled}
         onChange={(typed) => onChange(legal(typed))}

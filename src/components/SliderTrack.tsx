@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Live } from '@/atoms/live';
 import { RADIUS, TOUCH_SIZE } from '@/constants';
 import { clamp } from '@/helpers/clamp';
 import { usePalette } from '@/hooks/usePalette';
@@ -16,17 +17,19 @@ const THUMB = 24;
 /** The thumb follows the finger on the UI thread, whatever JavaScript is busy with. */
 export const SliderTrack = ({
   share,
+  live,
   disabled,
   onSlide,
   onRelease,
 }: {
   share: number;
+  live: Live<number>;
   disabled: boolean;
   onSlide: (share: number) => void;
   onRelease: (share: number) => void;
 }): ReactElement => {
   const palette = usePalette();
-  const resting = useShared(share);
+  const resting = useShared(share, live);
   const travel = useSharedValue(0);
   const held = useSharedValue<number | null>(null);
 

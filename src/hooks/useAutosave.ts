@@ -1,6 +1,7 @@
 import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
-import { draggingAtom, historyAtom } from '@/atoms/editor';
+import { draftAtom, historyAtom } from '@/atoms/editor';
+import { movesAtom } from '@/atoms/live';
 import { messageOf } from '@/helpers/messageOf';
 import { refreshThumbnail, saveEdits } from '@/imaging/saveProject';
 import type { Project } from '@/project/schema';
@@ -26,9 +27,12 @@ export const useAutosave = (
       undrawn = null;
     };
     const drawSoon = (): void => {
+      const moves = store.get(movesAtom);
+      const isBusy = (): boolean =>
+        store.get(draftAtom) !== null || store.get(movesAtom) !== moves;
       clearTimeout(pause);
       pause = setTimeout(
-        () => (store.get(draggingAtom) ? drawSoon() : drawNow()),
+        () => (isBusy() ? drawSoon() : drawNow()),
         THUMBNAIL_PAUSE_MS,
       );
     };

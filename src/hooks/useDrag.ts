@@ -1,6 +1,8 @@
+import { useSetAtom } from 'jotai';
 import { useRef } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { Gesture } from 'react-native-gesture-handler';
+import { noteMoveAtom } from '@/atoms/live';
 import { toPicture } from '@/helpers/camera';
 import type { Point } from '@/helpers/geometry';
 import type { Viewport } from '@/hooks/useViewport';
@@ -14,6 +16,7 @@ export const useDrag = <Start>(
   onStart: (at: Point) => Start,
   onMove: (start: Start, moved: Point, released: boolean) => void,
 ): PanGesture => {
+  const noteMove = useSetAtom(noteMoveAtom);
   // Screen positions, because a handle moves under the finger that drags it.
   const origin = useRef({ x: 0, y: 0, inView: { x: 0, y: 0 } });
   const drag = useRef<{ start: Start; moved: Point } | null>(null);
@@ -26,6 +29,7 @@ export const useDrag = <Start>(
       origin.current = { x: absoluteX, y: absoluteY, inView: { x, y } };
     })
     .onStart(() => {
+      noteMove();
       drag.current = {
         start: onStart(toPicture(origin.current.inView, camera.get())),
         moved: { x: 0, y: 0 },

@@ -14,7 +14,7 @@ import { useDrag } from '@/hooks/useDrag';
 import { useEdits } from '@/hooks/useEdits';
 import type { Viewport } from '@/hooks/useViewport';
 import { drawMark } from '@/imaging/marks/drawMarks';
-import { recordPicture } from '@/imaging/recordPicture';
+import { blankPicture, recordPicture } from '@/imaging/recordPicture';
 import { addMark, moveMark } from '@/project/edits/annotate';
 import type { Layout } from '@/project/layoutProject';
 import { markAt } from '@/project/marks/markAt';
@@ -29,7 +29,7 @@ const SLIP = 6;
 export interface Marking {
   gestures: GestureType[];
   /** The stroke under the finger. It touches neither the project nor React until it is finished. */
-  live: SharedValue<SkPicture>;
+  stroke: SharedValue<SkPicture>;
   typingAt: Point | null;
   stopTyping: () => void;
 }
@@ -43,16 +43,17 @@ export const useMarking = (
 ): Marking => {
   const select = useSetAtom(selectionAtom);
   const { apply, preview } = useEdits();
-  const [blank] = useState(() => recordPicture(() => undefined));
-  const live = useSharedValue(blank);
+  const stroke = useSharedValue(blankPicture());
   const [typingAt, setTypingAt] = useState<Point | null>(null);
   const inPixels = (points: number): number =>
     points / viewport.camera.get().zoom;
 
   const draw = (pen: Pen, path: Point[], released: boolean): void => {
     const sketch = sketchFrom(pen, path);
-    live.set(
-      released ? blank : recordPicture((canvas) => drawMark(canvas, sketch, 1)),
+    stroke.set(
+      released
+        ? blankPicture()
+        : recordPicture((canvas) => drawMark(canvas, sketch, 1)),
     );
     const { width, height } = boxAround(path);
     if (!released || Math.max(width, height) < inPixels(SLIP)) return;
@@ -100,7 +101,7 @@ export const useMarking = (
       drag.withTestId('draw').minDistance(SLIP).enabled(on),
       tap.enabled(on),
     ],
-    live,
+    stroke,
     typingAt,
     stopTyping: () => setTypingAt(null),
   };

@@ -1,38 +1,31 @@
+import type { Atom } from 'jotai';
+import { atom, useStore } from 'jotai';
 import { useEffect, useState } from 'react';
-import type { Rect } from '@/helpers/geometry';
 import { messageOf } from '@/helpers/messageOf';
-import type { Tile } from '@/imaging/drawProject';
+import type { PreviewTints } from '@/imaging/marks/previewTints';
+import { createPreviewTints } from '@/imaging/marks/previewTints';
+import type { PreviewTiles as TileStore } from '@/imaging/previewTiles';
 import { createPreviewTiles } from '@/imaging/previewTiles';
-import type { Placed } from '@/project/layoutProject';
 
-export interface PreviewTiles {
-  /** A new function each time that sharper tiles arrive. */
-  tilesOf: (placed: Placed) => Tile[];
-  show: (placed: Placed[], visible: Rect, scale: number) => void;
+export interface PreviewTiles extends TileStore, PreviewTints {
+  /** Changes each time that a sharper tile or a tint arrives. */
+  arrivals: Atom<number>;
   error: string | null;
 }
 
-const NONE: PreviewTiles = {
-  tilesOf: () => [],
-  show: () => undefined,
-  error: null,
-};
-
 /** One store of tiles for as long as the screen is open. */
 export const usePreviewTiles = (): PreviewTiles => {
-  const [tiles, setTiles] = useState(NONE);
-  useEffect(() => {
-    const publish = (): void =>
-      setTiles(({ error }) => ({
-        error,
-        show: store.show,
-        tilesOf: (placed) => store.tilesOf(placed),
-      }));
-    const store = createPreviewTiles(publish, (error) =>
-      setTiles((last) => ({ ...last, error: messageOf(error) })),
-    );
-    publish();
-    return store.dispose;
-  }, []);
-  return tiles;
+  const store = useStore();
+  const [error, setError] = useState<string | null>(null);
+  const [tiles] = useState(() => {
+    const arrivals = atom(0);
+    const arrive = (): void => store.set(arrivals, (count) => count + 1);
+    return {
+      arrivals,
+      ...createPreviewTints(arrive),
+      ...createPreviewTiles(arrive, (thrown) => setError(messageOf(thrown))),
+    };
+  });
+  useEffect(() => tiles.dispose, [tiles]);
+  return { ...tiles, error };
 };

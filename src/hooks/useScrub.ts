@@ -13,7 +13,11 @@ export const useScrub = (
   { inset, length }: { inset: number; length: number },
   trimming: boolean,
 ): PanGesture => {
-  const held = useRef<{ marker: Marker; offset: number } | null>(null);
+  const held = useRef<{
+    marker: Marker;
+    offset: number;
+    seconds?: number;
+  } | null>(null);
   const perSecond = length / timeline.duration;
 
   const grab = (x: number): { marker: Marker; offset: number } => {
@@ -29,17 +33,26 @@ export const useScrub = (
   const dragTo = (x: number): void => {
     if (!held.current) return;
     const { marker, offset } = held.current;
-    timeline.move(marker, (x - inset - offset) / perSecond);
+    held.current.seconds = (x - inset - offset) / perSecond;
+    timeline.slide(marker, held.current.seconds);
   };
 
   /* eslint-disable react-hooks/refs -- a gesture's callbacks run on touch, never while rendering */
-  return Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(({ x }) => {
-      held.current = grab(x);
-      dragTo(x);
-    })
-    .onUpdate(({ x }) => dragTo(x))
-    .onEnd(({ x }) => dragTo(x));
+  return (
+    Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin(({ x }) => {
+        held.current = grab(x);
+        dragTo(x);
+      })
+      .onUpdate(({ x }) => dragTo(x))
+      .onEnd(({ x }) => dragTo(x))
+      // Also after a tap, or when the panel takes the touch to scroll.
+      .onFinalize(() => {
+        if (held.current?.seconds !== undefined)
+          timeline.move(held.current.marker, held.current.seconds);
+        held.current = null;
+      })
+  );
 };

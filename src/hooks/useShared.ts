@@ -1,13 +1,17 @@
-import { useLayoutEffect } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSharedValue } from 'react-native-reanimated';
+import type { Live } from '@/atoms/live';
+import { useFollow } from '@/hooks/useFollow';
 
 /**
- * Hands worklets a value that changes at each step of a drag. One that captured it would be
- * registered anew each time, whereupon Reanimated sorts all of the screen's worklets again.
+ * Hands worklets a settled value or, during a drag, its `live` one. A worklet that captured the
+ * value would be registered anew at each change, whereupon Reanimated sorts them all again.
  */
-export const useShared = <Value>(value: Value): SharedValue<Value> => {
-  const shared = useSharedValue(value);
-  useLayoutEffect(() => shared.set(value), [shared, value]);
+export const useShared = <Value>(
+  settled: Value,
+  live?: Live<Value>,
+): SharedValue<Value> => {
+  const shared = useSharedValue(settled);
+  useFollow(live, (value) => shared.set(value ?? settled));
   return shared;
 };

@@ -1,3 +1,5 @@
+import type { Atom } from 'jotai';
+import { atom, useStore } from 'jotai';
 import { useState } from 'react';
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
 import {
@@ -6,10 +8,18 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Live } from '@/atoms/live';
+import { noteMoveAtom } from '@/atoms/live';
 import type { Camera, Scene } from '@/helpers/camera';
 import { holdCamera, visibleRect } from '@/helpers/camera';
 import type { Rect } from '@/helpers/geometry';
 import { useShared } from '@/hooks/useShared';
+
+/** A generous bound on what is in sight. */
+export interface Sight {
+  rect: Rect;
+  zoom: number;
+}
 
 export interface Viewport {
   scene: Scene;
@@ -17,8 +27,8 @@ export interface Viewport {
   wanted: Record<keyof Camera, SharedValue<number>>;
   /** Where it is: `wanted`, kept within the scene. */
   camera: DerivedValue<Camera>;
-  /** For JavaScript's use, updated in strides: a generous bound on what is in sight. */
-  sight: { rect: Rect; zoom: number };
+  /** For JavaScript's use, updated in strides. */
+  sight: Atom<Sight>;
   moveTo: (camera: Camera) => void;
 }
 
@@ -26,16 +36,25 @@ export interface Viewport {
 const STRIDE = 0.2;
 
 /** Scrolling and zooming, run on the UI thread. */
-export const useViewport = (scene: Scene, start: Camera): Viewport => {
+export const useViewport = (
+  scene: Scene,
+  start: Camera,
+  liveScene?: Live<Scene>,
+): Viewport => {
   const x = useSharedValue(start.x);
   const y = useSharedValue(start.y);
   const zoom = useSharedValue(start.zoom);
-  const bounds = useShared(scene);
+  const bounds = useShared(scene, liveScene);
   const camera = useDerivedValue(() =>
     holdCamera({ x: x.get(), y: y.get(), zoom: zoom.get() }, bounds.get()),
   );
 
-  const [told, setTold] = useState(start);
+  const store = useStore();
+  const [told] = useState(() => atom(start));
+  const tell = (now: Camera): void => {
+    store.set(told, now);
+    store.set(noteMoveAtom);
+  };
   const lastTold = useSharedValue(start);
   useAnimatedReaction(
     () => camera.get(),
@@ -49,7 +68,7 @@ export const useViewport = (scene: Scene, start: Camera): Viewport => {
         Math.abs(now.y - last.y * ratio) > STRIDE * window.height
       ) {
         lastTold.set(now);
-        scheduleOnRN(setTold, now);
+        scheduleOnRN(tell, now);
       }
     },
   );
@@ -65,10 +84,10 @@ export const useViewport = (scene: Scene, start: Camera): Viewport => {
     scene,
     wanted: { x, y, zoom },
     camera,
-    sight: {
-      rect: visibleRect(told, scene.window, 1.6 * STRIDE),
-      zoom: told.zoom,
-    },
+    sight: atom((get) => ({
+      rect: visibleRect(get(told), scene.window, 1.6 * STRIDE),
+      zoom: get(told).zoom,
+    })),
     moveTo,
   };
 };

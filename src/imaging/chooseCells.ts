@@ -30,9 +30,11 @@ export const distanceBetween = (a: Rect, b: Rect): number =>
   );
 
 const sharpCells = (placed: Placed[], rect: Rect, scale: number): Cell[] =>
-  placed.flatMap((one) =>
-    cellsIn(one, rect, Math.min(levelFor(one, scale), coarseLevel(one.item))),
-  );
+  placed
+    .filter((one) => intersect(one.rect, rect))
+    .flatMap((one) =>
+      cellsIn(one, rect, Math.min(levelFor(one, scale), coarseLevel(one.item))),
+    );
 
 export const visibleCells = ({ placed, visible, scale }: View): Cell[] =>
   distinct(sharpCells(placed, visible, scale));

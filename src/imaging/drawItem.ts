@@ -1,5 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { ClipOp, FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import type { Rect } from '@/helpers/geometry';
 import { boundsOf, intersect, mapRect } from '@/helpers/geometry';
 import { roundIn } from '@/helpers/roundRect';
@@ -34,6 +34,7 @@ export const drawTiles = (
   { rect, source, item }: Pick<Placed, 'rect' | 'source' | 'item'>,
   tiles: Tile[],
   ground?: string,
+  opacity = 1,
 ): void => {
   canvas.save();
   const upright = turnUpright(canvas, { rect, item });
@@ -43,6 +44,7 @@ export const drawTiles = (
     const target = mapRect(area, source, upright);
     if (ground) fillRect(canvas, target, ground);
     withPaint((paint) => {
+      if (opacity < 1) paint.setAlphaf(opacity);
       if (tile.colorFilter) paint.setColorFilter(tile.colorFilter);
       canvas.drawImageRectOptions(
         tile.image,
@@ -54,25 +56,5 @@ export const drawTiles = (
       );
     });
   }
-  canvas.restore();
-};
-
-/** Draws the whole of one item, in canvas coordinates. */
-export const drawItem = (
-  canvas: SkCanvas,
-  placed: Placed,
-  tiles: Tile[],
-  opacity = 1,
-): void => {
-  if (opacity >= 1) return drawTiles(canvas, placed, tiles);
-  // Native `saveLayer` frees a plain rectangle before it reads it, so a clip bounds the layer.
-  canvas.save();
-  canvas.clipRect(placed.rect, ClipOp.Intersect, false);
-  withPaint((paint) => {
-    paint.setAlphaf(opacity);
-    canvas.saveLayer(paint);
-  });
-  drawTiles(canvas, placed, tiles);
-  canvas.restore();
   canvas.restore();
 };

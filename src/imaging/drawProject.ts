@@ -73,16 +73,27 @@ export const drawOverlay = (
   if (frameStyle !== 'none') drawPhoneFrame(canvas, layout, frameStyle);
 };
 
+/** As coarse and sharp tiles do, until the sharp ones are all there. */
+const overlap = (tiles: Tile[]): boolean =>
+  tiles.some(({ area }, index) =>
+    tiles
+      .slice(index + 1)
+      .some((other) => intersect(grow(area, -0.01), other.area)),
+  );
+
 export interface Preview {
-  tilesOf: (placed: Placed) => Tile[];
+  /** Those that show `area` of the canvas. */
+  tilesOf: (placed: Placed, area: Rect) => Tile[];
   /** Draws over an item's tiles. */
-  drawPatches?: (canvas: SkCanvas, placed: Placed) => void;
+  drawPatches?: (placed: Placed) => void;
   /** Device pixels for each canvas pixel. */
   scale: number;
   /** Marks outside this are left out. */
   sight: Rect;
   /** Items outside this are left out. A fling may run ahead of `sight`. */
   reach?: Rect;
+  /** The seam at which the earlier item shows through the later one. */
+  clearSeam?: number | null;
 }
 
 /** Draws in canvas coordinates, from tiles that are at hand. */
@@ -90,23 +101,41 @@ export const drawProject = (
   canvas: SkCanvas,
   project: Project,
   layout: Layout,
-  { tilesOf, drawPatches, scale, sight, reach }: Preview,
+  {
+    tilesOf,
+    drawPatches,
+    scale,
+    sight,
+    reach = boundsOf(layout),
+    clearSeam,
+  }: Preview,
 ): void => {
   // In a layer, cutting the corners leaves what lies beneath the project alone.
   if (hasClearCorners(project)) canvas.saveLayer();
   else canvas.save();
   canvas.clipRect(grow(boundsOf(layout), 1 / scale), ClipOp.Intersect, false);
   drawBackdrop(canvas, project, layout);
-  layout.placed.forEach((placed, index) => {
-    if (reach && !intersect(placed.rect, reach)) return;
-    const tiles = tilesOf(placed);
-    if (tiles.length === 0) return;
+  const drawItem = (placed: Placed, shown: Rect, opacity = 1): void => {
+    const area = intersect(shown, reach);
+    const tiles = area ? tilesOf(placed, area) : [];
+    if (!area || tiles.length === 0) return;
     canvas.save();
-    canvas.clipRect(uncoveredRect(layout, index), ClipOp.Intersect, false);
-    drawTiles(canvas, placed, tiles, project.background);
-    drawPatches?.(canvas, placed);
+    canvas.clipRect(area, ClipOp.Intersect, false);
+    const ground =
+      opacity === 1 && overlap(tiles) ? project.background : undefined;
+    drawTiles(canvas, placed, tiles, ground, opacity);
+    // Never faded, so that nothing shows through a patch.
+    drawPatches?.(placed);
     canvas.restore();
-  });
+  };
+  layout.placed.forEach((placed, index) =>
+    drawItem(placed, uncoveredRect(layout, index)),
+  );
+  if (clearSeam) {
+    const [earlier, later] = layout.placed.slice(clearSeam - 1);
+    const covered = intersect(earlier.rect, later.rect);
+    if (covered) drawItem(earlier, covered, 0.5);
+  }
   const marked = intersect(layout.body, sight);
   if (marked) drawMarks(canvas, project.annotations, marked, scale);
   drawOverlay(canvas, project, layout, { scale, flatten: false });

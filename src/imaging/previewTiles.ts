@@ -15,12 +15,13 @@ import { cellsIn, coarseLevel, levelFor } from '@/imaging/tileGrid';
 import type { Tile } from '@/imaging/tiles';
 import { cutTile, withSource } from '@/imaging/tiles';
 import type { Placed } from '@/project/layoutProject';
+import { toSource } from '@/project/marks/placement';
 
 export interface PreviewTiles {
   /** Says what is on screen: `visible` in canvas pixels, `scale` in device pixels for each. */
   show: (placed: Placed[], visible: Rect, scale: number) => void;
-  /** The best at hand, coarse first. Draw or record them at once: they may be dropped later. */
-  tilesOf: (placed: Placed) => Tile[];
+  /** The best at hand for `area` of the canvas, coarse first. Draw or record them at once: they may be dropped later. */
+  tilesOf: (placed: Placed, area?: Rect) => Tile[];
   bytes: () => number;
   /** Resolves once nothing more is being made. */
   settled: () => Promise<void>;
@@ -95,16 +96,17 @@ export const createPreviewTiles = (
       wanted = chooseCells(view);
       working ??= work();
     },
-    tilesOf: (placed) => {
+    tilesOf: (placed, area = placed.rect) => {
+      const part = toSource(area, placed);
       const held = cache
         .of(placed.item.assetPath)
-        .filter(({ cell }) => intersect(cell.area, placed.source));
+        .filter(({ cell }) => intersect(cell.area, part));
       if (held.length === 0) return [];
       const level = Math.min(
         levelFor(placed, shownScale),
         coarseLevel(placed.item),
       );
-      const complete = !cellsIn(placed, placed.rect, level).some(isMissing);
+      const complete = !cellsIn(placed, area, level).some(isMissing);
       const misfit = (cell: Cell): number => Math.abs(cell.level - level);
       return held
         .filter(({ cell }) => !complete || cell.level === level)

@@ -11,3 +11,8 @@ export const recordPicture = (draw: (canvas: SkCanvas) => void): SkPicture => {
     recorder.dispose();
   }
 };
+
+let blank: SkPicture | undefined;
+
+export const blankPicture = (): SkPicture =>
+  (blank ??= recordPicture(() => undefined));

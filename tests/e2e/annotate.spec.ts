@@ -1,12 +1,13 @@
 import { colourAt, decode, makePlain } from '../support/screenshots';
 import { detailOver, secretShots } from '../support/secretShots';
-import { stroke } from './gestures';
+import { pull, stroke } from './gestures';
 import {
   button,
   canvasSize,
   choose,
   expect,
   exportImage,
+  selectFirstSeam,
   setNumber,
   startProject,
   test,
@@ -57,6 +58,41 @@ test('acceptance 8: a blurred region is unreadable in the export', async ({
   expect(detailOver(exports[0]).step).toBeLessThan(5);
   expect(detailOver(exports[0]).lightest).toBeLessThan(230);
   expect(exports[0].rgb.equals(exports[1].rgb)).toBe(true);
+});
+
+test('an image shows through a moving seam, but not what is redacted in it', async ({
+  page,
+}) => {
+  const canvas = page.getByTestId('canvas');
+  /** The most sharp edges in any row, above the size badge. */
+  const stripes = async () => {
+    const { width, height, rgb } = await decode(await canvas.screenshot());
+    const edges = Array(Math.floor(0.8 * height)).fill(0);
+    for (let at = 1; at < width * edges.length; at++)
+      if (Math.abs(rgb[3 * at] - rgb[3 * at - 3]) > 40)
+        edges[Math.floor(at / width)]++;
+    return Math.max(...edges);
+  };
+  const coverSecret = async () => {
+    await selectFirstSeam(page);
+    await setNumber(page, 'Overlap in px', 715);
+    await pull(page, canvas, [0, -20]);
+    await expect(canvasSize(page)).toHaveText('384 × 880 px');
+  };
+  await startProject(page, await secretShots(5));
+  await coverSecret();
+  await expect.poll(stripes).toBeGreaterThan(30);
+  await page.mouse.up();
+
+  await startProject(page, await secretShots(5));
+  await tab(page, 'Redact');
+  await stroke(page, 384, [
+    [70, 90],
+    [290, 150],
+  ]);
+  await tab(page, 'Layout');
+  await coverSecret();
+  expect(await stripes()).toBeLessThan(20);
 });
 
 test('a mark can be drawn, moved, restyled, deleted and undone, and survives a restart', async ({

@@ -4,7 +4,7 @@ import {
   makePlain,
   makeScreenshots,
 } from '../support/screenshots';
-import { drag, middleOf } from './gestures';
+import { drag, middleOf, pull } from './gestures';
 import {
   button,
   canvasSize,
@@ -72,9 +72,11 @@ test('a dragged seam snaps to the match, and the whole drag is one undo step', a
   await selectFirstSeam(page);
   await expect(button(page, 'Line up')).toBeVisible();
   await setNumber(page, 'Overlap in px', 200);
-  await drag(page, page.getByTestId('canvas'), [0, -40]);
+  await pull(page, page.getByTestId('canvas'), [0, -40]);
   await expect(field(page, 'Overlap in px')).toHaveValue('250');
+  await expect(canvasSize(page)).toHaveText('384 × 1350 px');
   await expect(page.getByText('Lined up', { exact: true })).toBeVisible();
+  await page.mouse.up();
   await button(page, 'Increase overlap').click();
   await expect(field(page, 'Overlap in px')).toHaveValue('251');
 
@@ -100,8 +102,14 @@ test('handles trim and crop, and rotating turns the image', async ({
   ).toBeGreaterThan(60);
   await setNumber(page, 'Trim top in px', 100);
   await choose(page, 'Crop');
-  await drag(page, page.getByTestId('handle-bottom-right'), [-30, -30]);
+  const corner = page.getByTestId('handle-bottom-right');
+  const { x } = await middleOf(corner);
+  await pull(page, corner, [-30, -30]);
   await expect(page.getByText(/^3\d\d × 7\d\d px/)).toBeVisible();
+  await expect
+    .poll(async () => (await middleOf(corner)).x)
+    .toBeLessThan(x - 28);
+  await page.mouse.up();
   await button(page, 'Undo').click();
   await button(page, 'Rotate').click();
   await button(page, 'Done').click();

@@ -3,13 +3,18 @@ export const middleOf = async (locator) => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
-export const drag = async (page, locator, [byX, byY], holdMs = 0) => {
+/** A drag whose finger is still down. */
+export const pull = async (page, locator, [byX, byY], holdMs = 0) => {
   const { x, y } = await middleOf(locator);
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.waitForTimeout(holdMs);
   await page.mouse.move(x + byX, y + byY, { steps: 12 });
   await page.waitForTimeout(holdMs);
+};
+
+export const drag = async (page, ...move) => {
+  await pull(page, ...move);
   await page.mouse.up();
 };
 

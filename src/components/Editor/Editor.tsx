@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { historyAtom, selectionAtom } from '@/atoms/editor';
+import { selectionAtom } from '@/atoms/editor';
 import { Dock } from '@/components/Dock';
 import { EditorNotices } from '@/components/Editor/EditorNotices';
 import type { Tab } from '@/components/Editor/EditorTabs';
@@ -33,8 +33,6 @@ const shownMark = (project: Project, markId?: string): Annotation | null =>
 export const Editor = ({ project }: { project: Project }): ReactElement => {
   const palette = usePalette();
   const layout = layoutProject(project);
-  // What need not follow a finger takes this, and stays still and cheap during a drag.
-  const settled = useAtomValue(historyAtom)?.present ?? project;
   const selection = useAtomValue(selectionAtom);
   // Undo can take away what was selected; nothing is selected then.
   const index = project.items.findIndex(({ id }) => id === selection?.id);
@@ -46,23 +44,20 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
   if (item && item.id !== lastItemId) setLastItemId(item.id);
 
   const mark = shownMark(project, selection?.id);
-  // Its panel shows no position, and need not follow a move.
-  const restingMark = shownMark(settled, selection?.id);
-  const resized = mark?.strokeWidth !== restingMark?.strokeWidth;
-  const patches = patchesOf(settled);
+  const patches = patchesOf(project);
   const [tab, setTab] = useState<Tab>('layout');
-  const pens = usePens(layoutProject(settled), tab === 'redact');
+  const pens = usePens(layout, tab === 'redact');
   const marking = (tab === 'annotate' || tab === 'redact') && seam === null;
   const [tool, setTool] = useState<ItemTool>('trim');
   const tiles = usePreviewTiles();
-  const lineUp = useLineUp(settled);
+  const lineUp = useLineUp(project);
   const adding = useAddToProject(project.items.length);
   const seamControl = useSeamControl(project, seam);
 
   return (
     <KeyboardRoom>
       <EditorNotices
-        project={settled}
+        project={project}
         seam={seam}
         lineUp={lineUp}
         adding={adding}
@@ -101,7 +96,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         {!marking && (
           <ItemStrip
             patches={patches}
-            items={settled.items}
+            items={project.items}
             selectedId={item?.id}
             onAdd={adding.add}
           />
@@ -116,17 +111,17 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         )}
         {seam !== null && (
           <SeamPanel
-            project={settled}
+            project={project}
             placed={layout.placed[seam]}
             control={seamControl}
           />
         )}
         <EditorTabs
-          project={item || seam !== null || marking ? settled : project}
+          project={project}
           hidden={item !== null || seam !== null}
           tab={tab}
           onTab={setTab}
-          mark={resized ? mark : restingMark}
+          mark={mark}
           pens={pens}
           onLineUp={lineUp.lineUp}
         />

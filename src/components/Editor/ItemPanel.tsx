@@ -1,11 +1,13 @@
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { selectionAtom } from '@/atoms/editor';
+import { draftAtom, selectionAtom } from '@/atoms/editor';
+import { mapLive } from '@/atoms/live';
 import { Box } from '@/components/Box';
 import { DoneButton } from '@/components/Editor/DoneButton';
 import { Panel } from '@/components/Editor/Panel';
 import { Label } from '@/components/Label';
+import { LiveText } from '@/components/LiveText';
 import { NumberField } from '@/components/NumberField';
 import type { Choice } from '@/components/Pills';
 import { Pills } from '@/components/Pills';
@@ -36,6 +38,8 @@ const SIDES: Choice<Side>[] = [
   { label: 'Right', value: 'right' },
 ];
 
+const cropSize = (item: Item): string => formatSize(cropRect(item));
+
 export const ItemPanel = ({
   item,
   count,
@@ -50,6 +54,9 @@ export const ItemPanel = ({
   const select = useSetAtom(selectionAtom);
   const { apply } = useEdits();
   const { id, order, trim } = item;
+  const live = mapLive(draftAtom, ({ items }) =>
+    items.find((one) => one.id === id),
+  );
   const remove = (): void => {
     select(null);
     apply(removeItem(id));
@@ -74,6 +81,7 @@ export const ItemPanel = ({
                 <NumberField
                   label={`Trim ${side} in px`}
                   value={trim[side]}
+                  live={mapLive(live, (draft) => draft.trim[side])}
                   onChange={(pixels) => apply(trimItem(id, { [side]: pixels }))}
                 />
               </Box>
@@ -87,7 +95,8 @@ export const ItemPanel = ({
           </>
         ) : (
           <Label kind="caption" tone="muted" centred style={styles.hint}>
-            {`${formatSize(cropRect(item))}. Drag a corner or an edge.`}
+            <LiveText value={cropSize(item)} live={mapLive(live, cropSize)} />.
+            Drag a corner or an edge.
           </Label>
         )}
       </Box>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useEffect, useEffectEvent } from 'react';
+import { draftAtom } from '@/atoms/editor';
+import { mapLive } from '@/atoms/live';
 import type { ItemTool } from '@/components/Editor/ItemPanel';
 import { FrameHandles } from '@/components/FrameHandles';
 import { Stage } from '@/components/Stage';
@@ -48,20 +50,27 @@ export const ItemStage = ({
   const whole = boundsOf(layout);
   const cropping = tool === 'crop';
   const editFor = cropping ? cropItem : keepRect;
-  const change = (rect: Rect, released: boolean): void =>
-    (released ? apply : preview)(editFor(item.id, rect));
+  const rectOf = cropping ? cropRect : keptRect;
+  const change = (rect: Rect, released: boolean): void => {
+    const edit = editFor(item.id, rect);
+    if (released) apply(edit);
+    // No other item shows, so their seams are settled once, at the end.
+    else preview((open) => edit({ ...open, items: [item] }));
+  };
 
   return (
     <Stage
       project={project}
-      layout={layout}
       viewport={viewport}
       tiles={tiles}
       patches={patches}
-      drawOver={(canvas) => dimOutside(canvas, whole, keptRect(item))}
+      drawOver={(canvas, _sight, draft) =>
+        dimOutside(canvas, whole, keptRect(draft?.items[0] ?? item))
+      }
     >
       <FrameHandles
-        rect={cropping ? cropRect(item) : keptRect(item)}
+        rect={rectOf(item)}
+        live={mapLive(draftAtom, ({ items }) => rectOf(items[0]))}
         bounds={cropping ? whole : cropRect(item)}
         grips={cropping ? 'all' : 'edges'}
         viewport={viewport}

@@ -1,10 +1,11 @@
-import { useSetAtom } from 'jotai';
+import { atom, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { selectionAtom } from '@/atoms/editor';
+import { noteMoveAtom } from '@/atoms/live';
 import { Box } from '@/components/Box';
 import {
   ItemThumbnail,
@@ -38,7 +39,9 @@ export const ItemStrip = ({
   const { apply } = useEdits();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   // Only pictures near the window are loaded, however long the strip.
-  const [first, setFirst] = useState(0);
+  const [first] = useState(() => atom(0));
+  const setFirst = useSetAtom(first);
+  const noteMove = useSetAtom(noteMoveAtom);
   const inWindow = Math.ceil(useWindowDimensions().width / PITCH);
 
   return (
@@ -62,13 +65,19 @@ export const ItemStrip = ({
           autoScrollDirection="horizontal"
           itemEntering={null}
           itemExiting={null}
+          onDragStart={noteMove}
+          onOrderChange={noteMove}
           onDragEnd={({ key, toIndex }) => apply(moveItem(key, toIndex))}
           renderItem={({ item }) => (
             <ItemThumbnail
               item={item}
               patches={patches.get(item.assetPath)}
               selected={item.id === selectedId}
-              loaded={item.order >= first - 2 && item.order <= first + inWindow}
+              nearWindow={atom(
+                (get) =>
+                  item.order >= get(first) - 2 &&
+                  item.order <= get(first) + inWindow,
+              )}
               onPress={() =>
                 select(
                   item.id === selectedId ? null : { kind: 'item', id: item.id },

@@ -1,4 +1,6 @@
 import { Image } from 'expo-image';
+import type { Atom } from 'jotai';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/Label';
@@ -67,16 +69,18 @@ export const ItemThumbnail = ({
   item,
   patches,
   selected,
-  loaded,
+  nearWindow,
   onPress,
 }: {
   item: Item;
   patches: Patch[] | undefined;
   selected: boolean;
-  loaded: boolean;
+  /** An atom, so that scrolling the strip renders only the thumbnails that come and go. */
+  nearWindow: Atom<boolean>;
   onPress: () => void;
 }): ReactElement => {
   const palette = usePalette();
+  const loaded = useAtomValue(nearWindow);
   return (
     <Tappable
       aria-label={`Image ${item.order + 1}`}

@@ -5,16 +5,14 @@ import { StyleSheet } from 'react-native';
 import { selectionAtom } from '@/atoms/editor';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { BorderControls } from '@/components/Editor/BorderControls';
+import { LookSlider } from '@/components/Editor/LookSlider';
 import { Panel } from '@/components/Editor/Panel';
 import { Label } from '@/components/Label';
 import type { Choice } from '@/components/Pills';
 import { Pills } from '@/components/Pills';
 import { Segments } from '@/components/Segments';
-import { Slider } from '@/components/Slider';
 import { Swatches } from '@/components/Swatches';
 import { Toggle } from '@/components/Toggle';
-import { LIMITS } from '@/constants';
 import type { Axis } from '@/helpers/geometry';
 import { useEdits } from '@/hooks/useEdits';
 import { setDirection, setLook } from '@/project/edits/arrange';
@@ -45,7 +43,7 @@ export const LayoutPanel = ({
   project: Project;
   onLineUp: () => void;
 }): ReactElement => {
-  const { apply, sliding } = useEdits();
+  const { apply } = useEdits();
   const select = useSetAtom(selectionAtom);
   const { bars, items } = project;
   const [group, setGroup] = useState<Group>(bars ? 'seams' : 'direction');
@@ -97,12 +95,7 @@ export const LayoutPanel = ({
       )}
       {group === 'spacing' && (
         <>
-          <Slider
-            label="Spacing"
-            value={project.spacing}
-            max={LIMITS.spacing}
-            {...sliding((spacing) => setLook({ spacing }))}
-          />
+          <LookSlider project={project} name="spacing" />
           <Swatches
             label="Background"
             value={project.background}
@@ -115,7 +108,17 @@ export const LayoutPanel = ({
           )}
         </>
       )}
-      {group === 'border' && <BorderControls project={project} />}
+      {group === 'border' && (
+        <>
+          <LookSlider project={project} name="borderWidth" />
+          <LookSlider project={project} name="cornerRadius" />
+          <Swatches
+            label="Colour"
+            value={project.borderColor}
+            onChange={(borderColor) => apply(setLook({ borderColor }))}
+          />
+        </>
+      )}
     </Panel>
   );
 };

@@ -3,20 +3,59 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { selectionAtom } from '@/atoms/editor';
+import { draftLayoutAtom, selectionAtom } from '@/atoms/editor';
+import type { Live } from '@/atoms/live';
+import { mapLive } from '@/atoms/live';
 import { SEAM_LOOKS } from '@/components/Editor/seamLooks';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { RADIUS, TOUCH_SIZE } from '@/constants';
 import type { Axis } from '@/helpers/geometry';
 import { usePalette } from '@/hooks/usePalette';
+import { useReadout } from '@/hooks/useReadout';
 import type { SeamControl } from '@/hooks/useSeamControl';
 import { useSeamDrag } from '@/hooks/useSeamDrag';
 import { useShared } from '@/hooks/useShared';
 import type { Viewport } from '@/hooks/useViewport';
 import type { Placed } from '@/project/layoutProject';
+import type { Item } from '@/project/schema';
 
 const KNOB = 30;
+
+const Knob = ({
+  settled,
+  live,
+  axis,
+  selected,
+}: {
+  settled: Item['seam'];
+  live: Live<Item['seam']>;
+  axis: Axis;
+  selected: boolean;
+}): ReactElement => {
+  const palette = usePalette();
+  const seam = useReadout(settled, live);
+  const look = SEAM_LOOKS[seam];
+  const colour = palette[look.tone === 'warning' ? 'warning' : 'accent'];
+  const filled = selected || seam === 'doubtful';
+  return (
+    <View
+      style={[
+        styles.knob,
+        {
+          borderColor: colour,
+          backgroundColor: filled ? colour : palette.ground,
+        },
+      ]}
+    >
+      <Icon
+        name={look.icon ?? `swap-${axis}-outline`}
+        size={18}
+        tone={filled ? 'onAccent' : 'accent'}
+      />
+    </View>
+  );
+};
 
 /** A knob at the end of a seam. Nothing is drawn across the seam, which would hide a bad join. */
 export const SeamHandle = ({
@@ -34,11 +73,14 @@ export const SeamHandle = ({
   viewport: Viewport;
   control: SeamControl;
 }): ReactElement => {
-  const palette = usePalette();
   const select = useSetAtom(selectionAtom);
   const drag = useSeamDrag(viewport, axis, placed, control);
   const { item } = placed;
-  const place = useShared(placed.rect);
+  const live = mapLive(draftLayoutAtom, (draft) => draft.placed.at(item.order));
+  const place = useShared(
+    placed.rect,
+    mapLive(live, ({ rect }) => rect),
+  );
   const { camera } = viewport;
   const { window } = viewport.scene;
   const half = TOUCH_SIZE / 2;
@@ -63,40 +105,23 @@ export const SeamHandle = ({
     };
   });
 
-  const look = SEAM_LOOKS[item.seam];
-  const colour = palette[look.tone === 'warning' ? 'warning' : 'accent'];
-  const filled = selected || item.seam === 'doubtful';
   return (
     // An unselected handle only takes taps, so that a scroll begun on it cannot spoil a seam.
     <GestureDetector gesture={drag.enabled(selected && movable)}>
       <Animated.View style={[styles.handle, position]}>
         <Tappable
           aria-label={`Seam ${item.order}`}
-          accessibilityHint={look.label}
+          accessibilityHint={SEAM_LOOKS[item.seam].label}
           testID={`seam-${item.seam}`}
           style={styles.target}
           onPress={() => select({ kind: 'seam', id: item.id })}
         >
-          <View
-            style={[
-              styles.knob,
-              {
-                borderColor: colour,
-                backgroundColor: filled ? colour : palette.ground,
-              },
-            ]}
-          >
-            <Icon
-              name={
-                look.icon ??
-                (axis === 'vertical'
-                  ? 'swap-vertical-outline'
-                  : 'swap-horizontal-outline')
-              }
-              size={18}
-              tone={filled ? 'onAccent' : 'accent'}
-            />
-          </View>
+          <Knob
+            settled={item.seam}
+            live={mapLive(live, (draft) => draft.item.seam)}
+            axis={axis}
+            selected={selected}
+          />
         </Tappable>
       </Animated.View>
     </GestureDetector>

@@ -1,7 +1,9 @@
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { selectionAtom } from '@/atoms/editor';
+import { draftLayoutAtom, selectionAtom } from '@/atoms/editor';
+import type { Live } from '@/atoms/live';
+import { mapLive } from '@/atoms/live';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { DoneButton } from '@/components/Editor/DoneButton';
@@ -12,14 +14,30 @@ import { Label } from '@/components/Label';
 import { Slider } from '@/components/Slider';
 import { TOUCH_SIZE } from '@/constants';
 import { useEdits } from '@/hooks/useEdits';
+import { useReadout } from '@/hooks/useReadout';
 import type { SeamControl } from '@/hooks/useSeamControl';
 import { setLook } from '@/project/edits/arrange';
 import { acceptSeam, matchSeam } from '@/project/edits/seams';
 import type { Placed } from '@/project/layoutProject';
-import type { Project } from '@/project/schema';
+import type { Item, Project } from '@/project/schema';
 
 /** How near the match the slider snaps to it, as a share of its travel. */
 const SNAP_SHARE = 0.04;
+
+const SeamState = ({
+  settled,
+  live,
+}: {
+  settled: Item['seam'];
+  live: Live<Item['seam']>;
+}): ReactElement => {
+  const { tone, label } = SEAM_LOOKS[useReadout(settled, live)];
+  return (
+    <Label kind="caption" tone={tone}>
+      {label}
+    </Label>
+  );
+};
 
 export const SeamPanel = ({
   project: { items, spacing },
@@ -34,6 +52,7 @@ export const SeamPanel = ({
   const { apply } = useEdits();
   const { order: index, seam } = item;
   const { match } = control;
+  const live = mapLive(draftLayoutAtom, (draft) => draft.placed.at(index));
   const goTo = (to: number): void => select({ kind: 'seam', id: items[to].id });
 
   const advice = (): string => {
@@ -50,9 +69,10 @@ export const SeamPanel = ({
       <Box row>
         <Box fill>
           <Label kind="strong">{`Seam ${index} of ${items.length - 1}`}</Label>
-          <Label kind="caption" tone={SEAM_LOOKS[seam].tone}>
-            {SEAM_LOOKS[seam].label}
-          </Label>
+          <SeamState
+            settled={seam}
+            live={mapLive(live, (draft) => draft.item.seam)}
+          />
         </Box>
         <IconButton
           label="Previous seam"
@@ -72,6 +92,7 @@ export const SeamPanel = ({
         nudge
         label="Overlap"
         value={overlap}
+        live={mapLive(live, (draft) => draft.overlap)}
         max={maxOverlap}
         disabled={spacing > 0}
         snap={(value) => control.snap(index, value, SNAP_SHARE * maxOverlap)}

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { draftLayoutAtom } from '@/atoms/editor';
+import { mapLive } from '@/atoms/live';
 import { Label } from '@/components/Label';
+import { LiveText } from '@/components/LiveText';
 import { RADIUS, SPACE } from '@/constants';
 import { formatSize } from '@/helpers/formatSize';
 import type { Size } from '@/helpers/geometry';
 import { usePalette } from '@/hooks/usePalette';
+
+const liveSize = mapLive(draftLayoutAtom, formatSize);
 
 export const SizeBadge = ({ size }: { size: Size }): ReactElement => {
   const palette = usePalette();
@@ -17,7 +22,7 @@ export const SizeBadge = ({ size }: { size: Size }): ReactElement => {
         { backgroundColor: palette.ground, borderColor: palette.line },
       ]}
     >
-      {formatSize(size)}
+      <LiveText value={formatSize(size)} live={liveSize} />
     </Label>
   );
 };

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { mapLive } from '@/atoms/live';
 import { FrameImage } from '@/components/Recording/FrameImage';
 import { HANDLE, StripMarker } from '@/components/Recording/StripMarker';
 import { RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 import { useScrub } from '@/hooks/useScrub';
-import type { Marker, Timeline } from '@/hooks/useTimeline';
+import { useShared } from '@/hooks/useShared';
+import type { Marker, Markers, Timeline } from '@/hooks/useTimeline';
 
 const STRIP = 52;
 export const FILMSTRIP_HEIGHT = STRIP + SPACE.sm + SPACE.xs;
@@ -30,7 +33,18 @@ export const Filmstrip = ({
   const scrub = useScrub(timeline, { inset: INSET, length }, trimming);
   const leftOf = (seconds: number): number =>
     (seconds / timeline.duration) * length;
-  const [from, to] = [leftOf(timeline.from), leftOf(timeline.to)];
+  const leftsOf = ({ playhead, from, to }: Markers): Markers => ({
+    playhead: leftOf(playhead),
+    from: leftOf(from),
+    to: leftOf(to),
+  });
+  const lefts = useShared(leftsOf(timeline), mapLive(timeline.live, leftsOf));
+  const before = useAnimatedStyle(() => ({ left: 0, width: lefts.get().from }));
+  const after = useAnimatedStyle(() => ({ left: lefts.get().to, right: 0 }));
+  const between = useAnimatedStyle(() => {
+    const { from, to } = lefts.get();
+    return { left: from, width: to - from };
+  });
   const markers: Marker[] = trimming
     ? ['from', 'to', 'playhead']
     : ['playhead'];
@@ -53,13 +67,14 @@ export const Filmstrip = ({
           ))}
           {trimming ? (
             <>
-              <View style={[veil, { left: 0, width: from }]} />
-              <View style={[veil, { left: to, right: 0 }]} />
-              <View
+              <Animated.View style={[veil, before]} />
+              <Animated.View style={[veil, after]} />
+              <Animated.View
                 style={[
                   styles.over,
                   styles.range,
-                  { left: from, width: to - from, borderColor: palette.accent },
+                  { borderColor: palette.accent },
+                  between,
                 ]}
               />
             </>
@@ -83,7 +98,7 @@ export const Filmstrip = ({
             <StripMarker
               key={marker}
               marker={marker}
-              left={leftOf(timeline[marker])}
+              lefts={lefts}
               timeline={timeline}
             />
           ))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { mapLive } from '@/atoms/live';
 import { Icon } from '@/components/Icon';
 import { FrameImage } from '@/components/Recording/FrameImage';
 import { RADIUS, SPACE } from '@/constants';
@@ -7,13 +8,50 @@ import { formatTime } from '@/helpers/formatTime';
 import type { Size } from '@/helpers/geometry';
 import type { FramePictures } from '@/hooks/useFramePictures';
 import { usePalette } from '@/hooks/usePalette';
+import { useReadout } from '@/hooks/useReadout';
 import type { Timeline } from '@/hooks/useTimeline';
+
+const Picture = ({
+  pictures: { large, liveLarge },
+}: {
+  pictures: FramePictures;
+}): ReactElement => <FrameImage uri={useReadout(large, liveLarge)} />;
+
+const PickMark = ({
+  timeline: { live, picks, picked: settled },
+}: {
+  timeline: Timeline;
+}): ReactElement => {
+  const picked = useReadout(
+    settled,
+    mapLive(live, ({ playhead }) => picks.includes(playhead)),
+  );
+  const palette = usePalette();
+  return (
+    <>
+      {picked && (
+        <View style={[styles.ring, { borderColor: palette.accent }]} />
+      )}
+      <View
+        style={[
+          styles.badge,
+          { backgroundColor: picked ? palette.accent : palette.accentWash },
+        ]}
+      >
+        <Icon
+          name={picked ? 'checkmark-outline' : 'add-outline'}
+          tone={picked ? 'onAccent' : 'accent'}
+        />
+      </View>
+    </>
+  );
+};
 
 /** The frame under the playhead. While picking, a tap adds or removes it. */
 export const LargeFrame = ({
   size,
   pictures,
-  timeline: { playhead, picked, togglePick },
+  timeline,
   picking,
 }: {
   size: Size;
@@ -22,6 +60,7 @@ export const LargeFrame = ({
   picking: boolean;
 }): ReactElement => {
   const palette = usePalette();
+  const { playhead, picked, togglePick } = timeline;
   return (
     <Pressable
       role={picking ? 'checkbox' : 'img'}
@@ -37,23 +76,8 @@ export const LargeFrame = ({
         picking && pressed && styles.pressed,
       ]}
     >
-      <FrameImage uri={pictures.large} />
-      {picking && picked && (
-        <View style={[styles.ring, { borderColor: palette.accent }]} />
-      )}
-      {picking && (
-        <View
-          style={[
-            styles.badge,
-            { backgroundColor: picked ? palette.accent : palette.accentWash },
-          ]}
-        >
-          <Icon
-            name={picked ? 'checkmark-outline' : 'add-outline'}
-            tone={picked ? 'onAccent' : 'accent'}
-          />
-        </View>
-      )}
+      <Picture pictures={pictures} />
+      {picking && <PickMark timeline={timeline} />}
     </Pressable>
   );
 };

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { mapLive } from '@/atoms/live';
 import { Box } from '@/components/Box';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { LiveText } from '@/components/LiveText';
 import { formatTime } from '@/helpers/formatTime';
 import type { Timeline } from '@/hooks/useTimeline';
 import { STEPS_A_SECOND } from '@/hooks/useTimeline';
@@ -20,7 +22,7 @@ const STEPS: { label: string; icon: IconName; by: number }[] = [
 ];
 
 export const Stepper = ({
-  timeline: { playhead, duration, move },
+  timeline: { playhead, live, duration, move },
 }: {
   timeline: Timeline;
 }): ReactElement => {
@@ -36,7 +38,10 @@ export const Stepper = ({
     <Box row>
       {buttons.slice(0, 2)}
       <Label kind="strong" centred style={styles.time}>
-        {formatTime(playhead, 2)}
+        <LiveText
+          value={formatTime(playhead, 2)}
+          live={mapLive(live, (held) => formatTime(held.playhead, 2))}
+        />
         <Label kind="caption" tone="muted">
           {` / ${formatTime(duration)}`}
         </Label>

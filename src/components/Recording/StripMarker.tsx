@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, SPACE } from '@/constants';
 import { formatTime } from '@/helpers/formatTime';
 import { usePalette } from '@/hooks/usePalette';
-import type { Marker, Timeline } from '@/hooks/useTimeline';
+import type { Marker, Markers, Timeline } from '@/hooks/useTimeline';
 
 export const HANDLE = 16;
 const PLAYHEAD = 6;
@@ -15,22 +17,26 @@ const MARKERS = {
   to: { label: 'End', shift: 0 },
 };
 
-/** The playhead or a handle, `left` points along the filmstrip. The strip takes the touches. */
+/** The playhead or a handle. The strip takes the touches. */
 export const StripMarker = ({
   marker,
-  left,
+  lefts,
   timeline,
 }: {
   marker: Marker;
-  left: number;
+  /** In points along the filmstrip. */
+  lefts: SharedValue<Markers>;
   timeline: Timeline;
 }): ReactElement => {
   const palette = usePalette();
   const { label, shift } = MARKERS[marker];
   const seconds = timeline[marker];
   const step = Math.max(0.5, timeline.duration / 50);
+  const position = useAnimatedStyle(() => ({
+    left: lefts.get()[marker] + shift,
+  }));
   return (
-    <View
+    <Animated.View
       accessible
       role="slider"
       aria-label={label}
@@ -48,7 +54,8 @@ export const StripMarker = ({
       style={[
         styles.marker,
         styles[marker],
-        { left: left + shift, borderColor: palette.ground },
+        position,
+        { borderColor: palette.ground },
         {
           backgroundColor:
             marker === 'playhead' ? palette.text : palette.accent,
@@ -58,7 +65,7 @@ export const StripMarker = ({
       {marker !== 'playhead' && (
         <View style={[styles.grip, { backgroundColor: palette.onAccent }]} />
       )}
-    </View>
+    </Animated.View>
   );
 };
 

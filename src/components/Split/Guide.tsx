@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { mapLive } from '@/atoms/live';
 import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
+import { LiveText } from '@/components/LiveText';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants';
 import { tick } from '@/device/haptics';
 import { useDrag } from '@/hooks/useDrag';
+import { useLive } from '@/hooks/useLive';
 import { usePalette } from '@/hooks/usePalette';
+import { useShared } from '@/hooks/useShared';
 import type { Split } from '@/hooks/useSplit';
 import type { Viewport } from '@/hooks/useViewport';
 import type { Landing } from '@/toolbox/splitRules';
@@ -34,8 +38,8 @@ export const Guide = ({
   const { camera } = viewport;
   const { height } = viewport.scene.picture;
   const cut = cuts[index];
-  const [held, setHeld] = useState<number | null>(null);
-  const row = held ?? cut;
+  const [held, setHeld] = useLive<number>();
+  const place = useShared(cut, held);
   const last = useRef(cut);
 
   const land = (to: number, reach: number): Landing =>
@@ -56,7 +60,9 @@ export const Guide = ({
   );
   const position = useAnimatedStyle(() => {
     const { y, zoom } = camera.get();
-    return { transform: [{ translateY: row * zoom + y - TOUCH_SIZE / 2 }] };
+    return {
+      transform: [{ translateY: place.get() * zoom + y - TOUCH_SIZE / 2 }],
+    };
   });
 
   return (
@@ -70,7 +76,7 @@ export const Guide = ({
           { backgroundColor: palette.accent, borderColor: palette.ground },
         ]}
       />
-      <GestureDetector gesture={drag}>
+      <GestureDetector gesture={drag.withTestId(`guide-${index + 1}`)}>
         <View
           accessible
           collapsable={false}
@@ -78,8 +84,8 @@ export const Guide = ({
           aria-label={`Guide ${index + 1}`}
           aria-valuemin={0}
           aria-valuemax={height}
-          aria-valuenow={row}
-          aria-valuetext={`${row} px`}
+          aria-valuenow={cut}
+          aria-valuetext={`${cut} px`}
           accessibilityActions={ADJUST}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             move(
@@ -101,7 +107,7 @@ export const Guide = ({
               selectable={false}
               maxFontSizeMultiplier={1.3}
             >
-              {row}
+              <LiveText value={String(cut)} live={mapLive(held, String)} />
             </Label>
           </Box>
         </View>

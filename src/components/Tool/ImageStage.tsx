@@ -16,10 +16,9 @@ import { centreOf } from '@/helpers/geometry';
 import { usePalette } from '@/hooks/usePalette';
 import type { PreviewTiles } from '@/hooks/usePreviewTiles';
 import { usePreviewTiles } from '@/hooks/usePreviewTiles';
-import type { Viewport } from '@/hooks/useViewport';
+import type { Sight, Viewport } from '@/hooks/useViewport';
 import { useViewport } from '@/hooks/useViewport';
 import { createProject } from '@/project/createProject';
-import { layoutProject } from '@/project/layoutProject';
 import type { ToolImage } from '@/toolbox/toolImage';
 
 /** A long image opens no narrower than this, and scrolls. */
@@ -29,7 +28,7 @@ interface Shown {
   image: ToolImage;
   /** What to open on, if the whole image does not fit. The top, by default. */
   focus?: Rect;
-  drawOver?: (canvas: SkCanvas, viewport: Viewport) => void;
+  drawOver?: (canvas: SkCanvas, sight: Sight) => void;
   children?: (viewport: Viewport) => ReactNode;
 }
 
@@ -42,7 +41,6 @@ const Picture = ({
   tiles,
 }: Shown & { window: Size; tiles: PreviewTiles }): ReactElement => {
   const project = createProject('photos', [image]);
-  const layout = layoutProject(project);
   const scene = {
     picture: { width: image.width, height: image.height },
     window,
@@ -63,10 +61,9 @@ const Picture = ({
   return (
     <Stage
       project={project}
-      layout={layout}
       viewport={viewport}
       tiles={tiles}
-      drawOver={(canvas) => drawOver?.(canvas, viewport)}
+      drawOver={drawOver}
     >
       {children?.(viewport)}
     </Stage>

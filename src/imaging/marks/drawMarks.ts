@@ -9,7 +9,9 @@ import {
 import { drawLine } from '@/device/lettering';
 import type { Point, Rect } from '@/helpers/geometry';
 import { grow, intersect } from '@/helpers/geometry';
+import { lastPer } from '@/helpers/oncePer';
 import { withPaint } from '@/imaging/paints';
+import { recordPicture } from '@/imaging/recordPicture';
 import type { Sketch } from '@/project/marks/sketch';
 import { pointsOnCanvas } from '@/project/marks/sketch';
 import type { Annotation } from '@/project/schema';
@@ -74,23 +76,61 @@ const drawDoodle = (
   path.dispose();
 };
 
-/** Draws in canvas coordinates. A redaction is only shaded, for while it is being drawn. */
-export const drawMark = (
-  canvas: SkCanvas,
-  { type, geometry, color, strokeWidth }: Sketch,
-  scale: number,
+const withPen = (
+  color: string,
+  strokeWidth: number,
+  draw: (paint: SkPaint) => void,
 ): void =>
   withPaint((paint) => {
-    const { rect, lines } = geometry;
     paint.setAntiAlias(true);
     paint.setColor(Skia.Color(color));
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(strokeWidth);
     paint.setStrokeCap(StrokeCap.Round);
     paint.setStrokeJoin(StrokeJoin.Round);
+    draw(paint);
+  });
+
+/** A drag only shifts most doodles, so their paths are kept: in pictures, which unlike paths are collected on the web. */
+const doodleOf = lastPer(
+  (
+    points: Point[],
+    width: number,
+    height: number,
+    color: string,
+    strokeWidth: number,
+  ) =>
+    recordPicture((canvas) =>
+      withPen(color, strokeWidth, (paint) => {
+        // A picture starts at zero, and the pen reaches past the rectangle.
+        const rect = { x: strokeWidth, y: strokeWidth, width, height };
+        drawDoodle(
+          canvas,
+          pointsOnCanvas({ rect, points, lines: [] }),
+          strokeWidth,
+          paint,
+        );
+      }),
+    ),
+);
+
+/** Draws in canvas coordinates. A redaction is only shaded, for while it is being drawn. */
+export const drawMark = (
+  canvas: SkCanvas,
+  { type, geometry, color, strokeWidth }: Sketch,
+  scale: number,
+): void => {
+  const { rect, points, lines } = geometry;
+  if (type === 'doodle') {
+    canvas.save();
+    canvas.translate(rect.x - strokeWidth, rect.y - strokeWidth);
+    canvas.drawPicture(
+      doodleOf(points, rect.width, rect.height, color, strokeWidth),
+    );
+    return canvas.restore();
+  }
+  withPen(color, strokeWidth, (paint) => {
     switch (type) {
-      case 'doodle':
-        return drawDoodle(canvas, pointsOnCanvas(geometry), strokeWidth, paint);
       case 'arrow':
         return drawArrow(canvas, pointsOnCanvas(geometry), strokeWidth, paint);
       case 'rect':
@@ -116,6 +156,7 @@ export const drawMark = (
         });
     }
   });
+};
 
 /** Draws the marks that reach into `area`. Redactions are not among them: they replace a source's pixels. */
 export const drawMarks = (

@@ -79,7 +79,7 @@ export const AnnotatePanel = ({
         disabled={type === 'highlight'}
         {...(mark
           ? sliding((size) => resized(mark, size))
-          : { onSlide: setSize, onChange: setSize })}
+          : { onChange: setSize })}
       />
       <Swatches
         label="Colour"

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { draftAtom } from '@/atoms/editor';
+import { mapLive } from '@/atoms/live';
 import { FrameHandles } from '@/components/FrameHandles';
 import { boundsOf, boxAround, cornersOf } from '@/helpers/geometry';
 import { useEdits } from '@/hooks/useEdits';
@@ -22,6 +24,11 @@ export const MarkHandles = ({
       grips="corners"
       outset={10}
       rect={geometry.rect}
+      live={mapLive(
+        draftAtom,
+        ({ annotations }) =>
+          annotations.find((mark) => mark.id === id)?.geometry.rect,
+      )}
       bounds={boxAround([
         ...cornersOf(boundsOf(layout)),
         ...cornersOf(geometry.rect),
