@@ -48,9 +48,8 @@ export const setNumber = async (label: string, value: number) => {
 export const expectText = (testID: string, text: string | RegExp) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
-/** Nothing is laid out here, and the Editor's canvas appears only once it has a size. */
-export const layOutEditor = async () => {
-  await screen.findByRole('button', { name: 'Image 1' });
+/** Nothing is laid out here, and a canvas appears only once it has a size. */
+export const layOutCanvas = async () => {
   const layout = { x: 0, y: 0, width: 390, height: 480 };
   const measured = screen.UNSAFE_root.findAll(
     ({ type, props }) => type === 'View' && props.onLayout,
@@ -58,6 +57,11 @@ export const layOutEditor = async () => {
   for (const view of measured)
     fireEvent(view, 'layout', { nativeEvent: { layout }, persist: () => {} });
   await screen.findByTestId('canvas');
+};
+
+export const layOutEditor = async () => {
+  await screen.findByRole('button', { name: 'Image 1' });
+  await layOutCanvas();
 };
 
 /** From launch to the Editor. */

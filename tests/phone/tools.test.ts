@@ -1,3 +1,6 @@
+import { impactAsync } from 'expo-haptics';
+import { act } from 'expo-router/testing-library';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listStored } from '@/device/files';
 import { projectStore } from '@/device/projectStore';
 import { DEFAULT_SETTINGS } from '@/project/schema';
@@ -21,6 +24,7 @@ import {
   cachedFiles,
   choose,
   launch,
+  layOutCanvas,
   phone,
   press,
   saveWith,
@@ -28,6 +32,11 @@ import {
   setNumber,
   waitFor,
 } from './harness';
+
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(async () => {}),
+}));
 
 const open = async (tool: string, picker: string, files) => {
   await launch(`/tools/${tool}`);
@@ -73,6 +82,35 @@ test('acceptance 9: a 5,000 px image split by 4 gives four pieces of 1,250 px', 
     true,
   );
   await expectNothingLeft();
+});
+
+test('a dragged guide shows its row, and ticks once on coming back to its place', async () => {
+  const { shots } = await makeScreenshots({
+    count: 1,
+    width: 250,
+    height: 928,
+  });
+  await open('split', 'Choose image', shots);
+  await screen.findByLabelText('Count in pieces');
+  // The image fits at half a point for each pixel.
+  await layOutCanvas();
+  const guide = await screen.findByRole('slider', { name: 'Guide 1' });
+  const { handlers } = getByGestureTestId('guide-1');
+  const at = (y) => ({ x: 0, y, absoluteX: 0, absoluteY: y });
+  handlers.onBegin(at(0));
+  handlers.onStart(at(0));
+  for (const [y, row, ticks] of [
+    [30, '524', 0],
+    [3, '464', 1],
+    [-2, '464', 1],
+    [-20, '424', 1],
+  ]) {
+    await act(async () => handlers.onUpdate(at(y)));
+    expect(guide).toHaveTextContent(row, { exact: false });
+    expect(impactAsync).toHaveBeenCalledTimes(ticks);
+  }
+  await act(async () => handlers.onEnd(at(-20), true));
+  expect(guide).toHaveAccessibilityValue({ now: 424 });
 });
 
 test('acceptance 10: 9:16 on a landscape photo gives a centred crop', async () => {
