@@ -86,3 +86,9 @@ export const anyEdits = fc.array(editsFrom(anyAsset), {
 });
 
 export const edited = (project, edits) => edits.reduce(applyEdit, project);
+
+/** An edit of the item that is at `index` when its turn comes. */
+export const nth =
+  (index, edit, ...rest) =>
+  (project) =>
+    edit(project.items[index].id, ...rest)(project);

@@ -17,7 +17,7 @@ import {
 import { setOverlap } from '@/project/edits/seams';
 import { layoutProject } from '@/project/layoutProject';
 import { sketchFrom } from '@/project/marks/sketch';
-import { edited } from '../../../tests/support/arbitraryProjects';
+import { edited, nth } from '../../../tests/support/arbitraryProjects';
 import { exported, stored } from '../../../tests/support/pictures';
 
 const pen = (type, strokeWidth = 16) => ({
@@ -26,10 +26,6 @@ const pen = (type, strokeWidth = 16) => ({
   color: '#0000ff',
   redactMode: null,
 });
-const nth =
-  (index, edit, ...rest) =>
-  (project) =>
-    edit(project.items[index].id, ...rest)(project);
 
 const count = ({ rgba }, wanted) => {
   let found = 0;

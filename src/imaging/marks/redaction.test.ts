@@ -20,6 +20,7 @@ import { sketchFrom } from '@/project/marks/sketch';
 import {
   edited,
   editsFrom,
+  nth,
   SEEDED,
 } from '../../../tests/support/arbitraryProjects';
 import {
@@ -66,11 +67,6 @@ const lineUp = (bars = { start: 0, end: 0 }) =>
       { source: 1, trimStart: 20, trimEnd: 0, overlap: 0, seam: 'matched' },
     ],
   });
-
-const nth =
-  (index, edit, ...rest) =>
-  (project) =>
-    edit(project.items[index].id, ...rest)(project);
 
 const fileOf = async (project, choices) => {
   const [uri] = await exportProject(
