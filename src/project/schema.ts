@@ -104,6 +104,8 @@ export const settingsSchema = z.object({
   defaultSpacing: pixels.max(LIMITS.spacing),
 });
 
+export const ANNOTATION_TYPES = annotationSchema.shape.type.options;
+
 export type Project = z.infer<typeof projectSchema>;
 export type Item = z.infer<typeof itemSchema>;
 export type Annotation = z.infer<typeof annotationSchema>;
