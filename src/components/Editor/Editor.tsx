@@ -44,7 +44,6 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
   if (item && item.id !== lastItemId) setLastItemId(item.id);
 
   const mark = shownMark(project, selection?.id);
-  const patches = patchesOf(project);
   const [tab, setTab] = useState<Tab>('layout');
   const pens = usePens(layout, tab === 'redact');
   const marking = (tab === 'annotate' || tab === 'redact') && seam === null;
@@ -70,7 +69,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
               <ItemStage
                 key={`${item.id} ${item.rotation}`}
                 item={item}
-                patches={patches}
+                patches={patchesOf(project)}
                 tool={tool}
                 window={window}
                 tiles={tiles}
@@ -93,14 +92,7 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         )}
       </Measured>
       <Dock>
-        {!marking && (
-          <ItemStrip
-            patches={patches}
-            items={project.items}
-            selectedId={item?.id}
-            onAdd={adding.add}
-          />
-        )}
+        {!marking && <ItemStrip items={project.items} onAdd={adding.add} />}
         {item && (
           <ItemPanel
             item={item}

@@ -17,7 +17,6 @@ import { LIMITS, RADIUS, SPACE } from '@/constants';
 import { useEdits } from '@/hooks/useEdits';
 import { usePalette } from '@/hooks/usePalette';
 import { moveItem } from '@/project/edits/arrange';
-import type { Patches } from '@/project/marks/patchesOf';
 import type { Item } from '@/project/schema';
 
 const PITCH = THUMBNAIL_SIZE + SPACE.sm;
@@ -25,17 +24,12 @@ const PITCH = THUMBNAIL_SIZE + SPACE.sm;
 /** The images in order. Tap one to edit it; hold and drag to move it. */
 export const ItemStrip = ({
   items,
-  patches,
-  selectedId,
   onAdd,
 }: {
   items: Item[];
-  patches: Patches;
-  selectedId: string | undefined;
   onAdd: () => void;
 }): ReactElement => {
   const palette = usePalette();
-  const select = useSetAtom(selectionAtom);
   const { apply } = useEdits();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   // Only pictures near the window are loaded, however long the strip.
@@ -68,21 +62,19 @@ export const ItemStrip = ({
           onDragStart={noteMove}
           onOrderChange={noteMove}
           onDragEnd={({ key, toIndex }) => apply(moveItem(key, toIndex))}
+          // Captures nothing that an edit changes, or the grid would render every thumbnail again.
           renderItem={({ item }) => (
             <ItemThumbnail
               item={item}
-              patches={patches.get(item.assetPath)}
-              selected={item.id === selectedId}
-              nearWindow={atom(
+              isSelected={atom((get) => {
+                const selection = get(selectionAtom);
+                return selection?.kind === 'item' && selection.id === item.id;
+              })}
+              isNearWindow={atom(
                 (get) =>
                   item.order >= get(first) - 2 &&
                   item.order <= get(first) + inWindow,
               )}
-              onPress={() =>
-                select(
-                  item.id === selectedId ? null : { kind: 'item', id: item.id },
-                )
-              }
             />
           )}
         />

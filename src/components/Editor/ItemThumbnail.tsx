@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import type { Atom } from 'jotai';
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openProjectAtom, selectionAtom } from '@/atoms/editor';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
 import { RADIUS, SPACE } from '@/constants';
@@ -10,19 +11,15 @@ import { boundsOf, mapRect } from '@/helpers/geometry';
 import { roundOut } from '@/helpers/roundRect';
 import { usePalette } from '@/hooks/usePalette';
 import { useStoredUri } from '@/hooks/useStoredUri';
-import type { Patch } from '@/project/marks/patchesOf';
+import { patchesOf } from '@/project/marks/patchesOf';
 import type { Item } from '@/project/schema';
 
 export const THUMBNAIL_SIZE = 48;
 
-const Picture = ({
-  item,
-  patches = [],
-}: {
-  item: Item;
-  patches?: Patch[];
-}): ReactElement => {
+const Picture = ({ item }: { item: Item }): ReactElement => {
   const palette = usePalette();
+  const project = useAtomValue(openProjectAtom);
+  const patches = (project && patchesOf(project).get(item.assetPath)) ?? [];
   const side = Math.min(item.width, item.height);
   const shown = {
     x: (item.width - side) / 2,
@@ -65,29 +62,27 @@ const Picture = ({
   );
 };
 
+/** It takes atoms, so that a scroll or a tap renders only the thumbnails that change. */
 export const ItemThumbnail = ({
   item,
-  patches,
-  selected,
-  nearWindow,
-  onPress,
+  isSelected,
+  isNearWindow,
 }: {
   item: Item;
-  patches: Patch[] | undefined;
-  selected: boolean;
-  /** An atom, so that scrolling the strip renders only the thumbnails that come and go. */
-  nearWindow: Atom<boolean>;
-  onPress: () => void;
+  isSelected: Atom<boolean>;
+  isNearWindow: Atom<boolean>;
 }): ReactElement => {
   const palette = usePalette();
-  const loaded = useAtomValue(nearWindow);
+  const select = useSetAtom(selectionAtom);
+  const selected = useAtomValue(isSelected);
+  const loaded = useAtomValue(isNearWindow);
   return (
     <Tappable
       aria-label={`Image ${item.order + 1}`}
-      onPress={onPress}
+      onPress={() => select(selected ? null : { kind: 'item', id: item.id })}
       style={[styles.thumbnail, { backgroundColor: palette.raised }]}
     >
-      {loaded && <Picture item={item} patches={patches} />}
+      {loaded && <Picture item={item} />}
       <View
         style={[
           styles.edge,
