@@ -17,7 +17,7 @@ export const EditorScreen = (): ReactElement => {
   );
 };
 
-/** Apart from the screen, so that the header is not set again at each step of a drag. */
+/** Apart from the screen, so that the header is not set again at each edit. */
 const Options = ({
   id,
   name,

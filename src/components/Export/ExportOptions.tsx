@@ -46,7 +46,6 @@ export const ExportOptions = ({
           value={quality}
           min={LIMITS.minQuality}
           max={LIMITS.maxQuality}
-          onSlide={(slid) => onChange({ quality: slid })}
           onChange={(chosen) => onChange({ quality: chosen })}
         />
       )}

@@ -17,14 +17,10 @@ import { messageOf } from '@/helpers/messageOf';
 import type { Settings } from '@/project/schema';
 
 export const SettingsScreen = (): ReactElement => {
-  const [saved, save] = useAtom(settingsAtom);
-  // What a finger is holding: shown, but not saved until it lifts.
-  const [sliding, setSliding] = useState<Partial<Settings>>({});
+  const [settings, save] = useAtom(settingsAtom);
   const [problem, setProblem] = useState<string | null>(null);
-  const settings = { ...saved, ...sliding };
 
   const change = (changes: Partial<Settings>): void => {
-    setSliding({});
     setProblem(null);
     save(changes).catch((error: unknown) => setProblem(messageOf(error)));
   };
@@ -49,7 +45,6 @@ export const SettingsScreen = (): ReactElement => {
           min={LIMITS.minQuality}
           max={LIMITS.maxQuality}
           value={settings.defaultQuality}
-          onSlide={(defaultQuality) => setSliding({ defaultQuality })}
           onChange={(defaultQuality) => change({ defaultQuality })}
         />
       </Section>
@@ -61,7 +56,6 @@ export const SettingsScreen = (): ReactElement => {
           label="Spacing"
           max={LIMITS.spacing}
           value={settings.defaultSpacing}
-          onSlide={(defaultSpacing) => setSliding({ defaultSpacing })}
           onChange={(defaultSpacing) => change({ defaultSpacing })}
         />
       </Section>
