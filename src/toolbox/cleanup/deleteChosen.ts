@@ -16,6 +16,23 @@ export interface Deletion {
 const CHANGED =
   'Your library has changed since the scan, so nothing was deleted. Check what is selected and try again.';
 
+/** Android's list can go on naming a file that a file manager has deleted or written over. */
+const lostOf = async (
+  album: Album,
+  items: AlbumItem[],
+): Promise<Set<string>> => {
+  const lost = new Set<string>();
+  for (const item of items) {
+    const isThere = await album.locate(item).then(
+      // Null means that it has moved to the cloud.
+      (file) => file === null || file.bytes === item.bytes,
+      () => false,
+    );
+    if (!isThere) lost.add(item.id);
+  }
+  return lost;
+};
+
 /** The library is asked before and after: it may have changed, and old Android hides its failures. */
 export const deleteChosen = async (
   album: Album,
@@ -27,8 +44,14 @@ export const deleteChosen = async (
   const touched = scan.groups.filter((group) =>
     group.some(({ id }) => chosen.has(id)),
   );
-  const before = await album.list(unattended);
+  const listed = await album.list(unattended);
   // The copy that the user means to keep may be gone already.
+  const spared =
+    scan.kind === 'large'
+      ? []
+      : touched.flat().filter(({ id }) => !chosen.has(id));
+  const lost = await lostOf(album, spared);
+  const before = listed.filter(({ id }) => !lost.has(id));
   const intact = stillIn({ ...scan, groups: touched }, before).groups;
   if (intact.flat().length < touched.flat().length)
     return { scan: stillIn(scan, before), deleted: [], problem: CHANGED };

@@ -18,6 +18,8 @@ import { DETAIL_SIDE, showSame } from '@/toolbox/cleanup/showSame';
 
 /** Hundreds of one app's screenshots can share a hash, so only the closest get a finer look. */
 const MAX_TRIES = 16;
+/** Raise it when `showSame` changes, so that its remembered answers are dropped. */
+const RULE = 2;
 const ASPECT_SLACK = 0.05;
 /** 16 kB each. */
 const DETAILS_HELD = 1000;
@@ -57,7 +59,7 @@ const finerComparison = ({
     return detail;
   };
   return async (a, b) => {
-    const pair = sha256(`${versionOf(a)} ${versionOf(b)}`).slice(0, 24);
+    const pair = sha256(`${RULE} ${versionOf(a)} ${versionOf(b)}`).slice(0, 24);
     const compare = async (): Promise<string> =>
       String(showSame(await detailOf(a), await detailOf(b)));
     return (await attempt(b.id, () => memo.get(pair, compare))) === 'true';

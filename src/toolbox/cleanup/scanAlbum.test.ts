@@ -145,6 +145,23 @@ describe('look-alikes', () => {
     expect(await scanned(album, 'lookAlikes')).toEqual([['7', 'copy']]);
   });
 
+  test('full-size screenshots that differ in one digit are not grouped', async () => {
+    const bubble = (words: string, at: number) =>
+      `<g transform="translate(${40 + (at % 2) * 390} ${300 + at * 230})"><rect width="700" height="140" fill="#9d9"/><text x="30" y="85">${words}</text></g>`;
+    const shot = (last: string) => {
+      const bubbles = [...Array(7).fill('Did you pay the deposit?'), last];
+      const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1170" height="2532" font-size="40"><rect width="100%" height="100%" fill="#eee"/>${bubbles.map(bubble).join('')}</svg>`;
+      return sharp(Buffer.from(svg)).png().toBuffer();
+    };
+    const [a, b] = [
+      await shot('I sent you $180'),
+      await shot('I sent you $160'),
+    ];
+    const copy = await copyOf(a, 1170, 80);
+    const { album } = albumOf(filesOf({ a, b, copy }));
+    expect(await scanned(album, 'lookAlikes')).toEqual([['a', 'copy']]);
+  });
+
   test('blank pictures of different shades or shapes are not grouped', async () => {
     const plain = async (...look) => (await makePlain(...look)).buffer;
     const { album } = albumOf(
@@ -175,4 +192,14 @@ test('nothing is deleted if the copy to keep has gone since the scan', async () 
   expect(deletion.problem).toMatch(/library has changed/);
   expect(deletion.scan.groups).toEqual([]);
   expect(await album.list(unattended)).toHaveLength(1);
+});
+
+test('nor if only its file has gone, and the library still lists it', async () => {
+  const files = filesOf({ a: zeros(9), b: zeros(9) });
+  const { album } = albumOf(files);
+  const scan = await scanAlbum(album, 'duplicates', unattended);
+  files[0].buffer = new Uint8Array();
+  const deletion = await deleteChosen(album, scan, new Set(['b']));
+  expect(deletion).toMatchObject({ deleted: [], scan: { groups: [] } });
+  expect(await album.list(unattended)).toHaveLength(2);
 });

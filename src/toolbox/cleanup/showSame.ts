@@ -4,6 +4,9 @@ export const DETAIL_SIDE = 128;
 const SPOT_NOISE = 14;
 /** How far the worst spot may stand out from the typical one. */
 const SPOT_RATIO = 6;
+/** And from the worst in a hundred: resizing blurs every edge, but a changed digit stands alone. */
+const LONE_RATIO = 3.2;
+const ROUNDING = 1.5;
 /** The most that pictures may differ overall, as a share of their contrast. */
 const OVERALL_SHARE = 0.3;
 const MAX_BRIGHTENING = 40;
@@ -73,21 +76,33 @@ const discount = (gaps: Float32Array, slip: Float32Array): void => {
   for (let i = 0; i < gaps.length; i++) gaps[i] -= share * slip[i];
 };
 
+/** Gaps are counted in quarters of a grey level. */
+const STEPS = 4;
+
 const measure = (
   gaps: Float32Array,
-): { typical: number; overall: number; worst: number } => {
-  const counts = new Uint32Array(256);
+): { typical: number; high: number; overall: number; worst: number } => {
+  const counts = new Uint32Array(256 * STEPS);
   let squares = 0;
   let worst = 0;
   for (let i = 0; i < gaps.length; i++) {
     const gap = gaps[i] < 0 ? -gaps[i] : gaps[i];
-    counts[gap < 255 ? gap | 0 : 255]++;
+    counts[((gap < 255 ? gap : 255) * STEPS) | 0]++;
     squares += gap * gap;
     if (gap > worst) worst = gap;
   }
-  let typical = 0;
-  for (let seen = counts[0]; seen < gaps.length / 2;) seen += counts[++typical];
-  return { typical, overall: Math.sqrt(squares / gaps.length), worst };
+  const gapAbove = (share: number): number => {
+    let step = 0;
+    for (let seen = counts[0]; seen < share * gaps.length;)
+      seen += counts[++step];
+    return step / STEPS;
+  };
+  return {
+    typical: Math.floor(gapAbove(0.5)),
+    high: gapAbove(0.99),
+    overall: Math.sqrt(squares / gaps.length),
+    worst,
+  };
 };
 
 /**
@@ -104,9 +119,10 @@ export const showSame = (a: Uint8Array, b: Uint8Array): boolean => {
   const { gaps, slips } = spotsOf(a, b, gain, shift);
   const { typical } = measure(gaps);
   for (const slip of slips) discount(gaps, slip);
-  const { overall, worst } = measure(gaps);
+  const { high, overall, worst } = measure(gaps);
   return (
     overall <= 1 + OVERALL_SHARE * toneA.contrast &&
-    worst <= SPOT_NOISE + SPOT_RATIO * typical
+    worst <= SPOT_NOISE + SPOT_RATIO * typical &&
+    worst <= ROUNDING + LONE_RATIO * high
   );
 };
