@@ -82,7 +82,11 @@ export const shrinkVideo = async (
     output = new File(
       await despiteBackground(() =>
         compress(uri, target.longSide, bitrate, job),
-      ).catch(refuseAsDamaged),
+      ).catch((error: unknown) => {
+        // On iOS the compressor gives no cause.
+        needRoomFor(0);
+        return refuseAsDamaged(error);
+      }),
     );
     stopIfCancelled(job);
     // Android leaves out, without a word, sound that it can't copy.

@@ -4,6 +4,7 @@ import type { Rect, Size } from '@/helpers/geometry';
 import type { Job } from '@/helpers/job';
 import { breathe } from '@/helpers/job';
 import { messageOf } from '@/helpers/messageOf';
+import { NotEnoughSpace } from '@/helpers/NotEnoughSpace';
 import type { Encoding } from '@/imaging/encodeImage';
 import { FORMATS } from '@/imaging/formats';
 import { readHeader } from '@/imaging/headers/readHeader';
@@ -36,6 +37,7 @@ export const storeToolImage = async ({
     const { format, lossless = LOSSLESS.includes(format) } = readHeader(bytes);
     return { ...(await storeImage(bytes)), name: stemOfName(name), lossless };
   } catch (error) {
+    if (error instanceof NotEnoughSpace) throw error;
     throw new Error(`${name}: ${messageOf(error)}`);
   } finally {
     await removeTemp(uri);

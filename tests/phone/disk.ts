@@ -34,13 +34,20 @@ export const breakDisk = (fault: Fault, good: number) => {
     // The doubles write their files through here too. The picker's failure is reported everywhere.
     if (this.uri.includes('ImagePicker')) throw new Error(FULL_FILE);
     // iOS writes a converted image whole or not at all.
-    if (IS_IOS && this.uri.includes('ImageManipulator'))
+    if (IS_IOS && /ImageManipulator|VideoThumbnails/.test(this.uri))
       throw new Error(FULL_FILE);
+    // The video compressor always notices, but on iOS does not say why.
+    if (/-4000-8000-\d+\.mp4$/.test(this.uri))
+      throw new Error(IS_IOS ? 'Compression Failed' : 'write failed: ENOSPC');
     if (fault === 'full' || changes === good + 1)
       write(bytes.slice(0, bytes.length >> 1));
     if (fault === 'cut off') throw new Error('Cut off');
     // Android writes what fits, and reports no error.
     if (IS_IOS) throw new Error(FULL_FILE);
+  });
+  wrap(File.prototype, 'copy', async (copy, target) => {
+    if (!isBroken()) return copy(target);
+    throw new Error(fault === 'cut off' ? 'Cut off' : FULL_FILE);
   });
   wrap(AsyncStorage, 'setItem', async (setItem, key, text) => {
     if (!isBroken()) return setItem(key, text);

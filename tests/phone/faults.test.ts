@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { clearCache, listStored, readStored } from '@/device/files';
 import { projectStore } from '@/device/projectStore';
+import { shootView } from '@/device/shootView';
 import { strayCandidates } from '@/device/strayCandidates';
+import { openVideo } from '@/device/video';
 import { unattended } from '@/helpers/job';
 import { exportProject } from '@/imaging/exportProject';
 import { readHeader } from '@/imaging/headers/readHeader';
@@ -13,14 +15,28 @@ import {
 } from '@/imaging/manageProjects';
 import { pickAndImport } from '@/imaging/pickAndImport';
 import { projectFromPhotos } from '@/imaging/projectFromPhotos';
+import { projectFromFrames } from '@/imaging/projectFromVideo';
+import { removeAssets } from '@/imaging/removeAssets';
 import { removeUnused } from '@/imaging/removeUnused';
 import { refreshThumbnail, saveEdits } from '@/imaging/saveProject';
 import { workingCopies } from '@/imaging/workingCopies';
 import { addMark } from '@/project/edits/annotate';
 import { sketchFrom } from '@/project/marks/sketch';
+import { compressVideos } from '@/toolbox/compress';
+import { convertTo } from '@/toolbox/copyPhoto';
+import {
+  filesToDeliver,
+  madeOf,
+  makeCopies,
+  removeFiles,
+} from '@/toolbox/makeCopies';
+import { storeToolImage, writeAreas } from '@/toolbox/toolImage';
+import { projectFromPage } from '@/toolbox/web/projectFromPage';
 import { quartered } from '../support/imageFiles';
+import { plainClip } from '../support/recordedClip';
 import { breakDisk } from './disk';
 import { phone } from './doubles/phone';
+import { shots } from './doubles/react-native-view-shot';
 
 const photo = async (width, height, format = 'png') => ({
   name: `photo.${format}`,
@@ -79,14 +95,68 @@ const tidyAsAtLaunch = async () => {
 };
 
 const BEFORE = 'Photos: 2 + 0';
-let small, big;
+let small, big, tiny, clip;
+
+/** A file outside the cache, which nothing removes. */
+const kept = ({ name, buffer }) => {
+  const file = new File(`file:///DCIM/${name}`);
+  file.create({ intermediates: true });
+  file.write(buffer);
+  return { uri: file.uri, name, bytes: buffer.length };
+};
 
 beforeAll(async () => {
   // Long enough for two parts.
   small = [await photo(16, 9000), await photo(16, 9000)];
   // Big enough for working copies.
   big = [small[0], await photo(3200, 2000, 'jpeg')];
+  tiny = kept(await photo(16, 128));
+  clip = kept(plainClip(2));
 });
+
+const stitchingFrames = async () => {
+  const video = await openVideo(clip.uri);
+  await projectFromFrames(video, [0, 1], unattended).finally(video.close);
+};
+
+/** A page that answers every command with a failure, so that one shot is taken. */
+const capturingPage = () => {
+  let answer;
+  shots.draw = async () => new File(tiny.uri).bytes();
+  return projectFromPage(
+    {
+      listen: (listener) => ((answer = listener), () => {}),
+      run: (script) => {
+        const [, id] = JSON.parse(/\[command, id\] = (.*);/.exec(script)[1]);
+        answer(JSON.stringify({ id, view: null }));
+      },
+      shoot: () => shootView({ current: {} }),
+    },
+    { ...unattended, stop: unattended.signal },
+  );
+};
+
+const splitting = async () => {
+  const image = await storeToolImage(tiny);
+  const areas = [0, 64].map((y) => ({ x: 0, y, width: 16, height: 64 }));
+  await writeAreas(
+    image,
+    { areas, name: 'piece', format: 'png', quality: 90 },
+    unattended,
+  ).finally(() => removeAssets([image]));
+};
+
+const copying = async (originals, copier) => {
+  const copies = await makeCopies(
+    originals,
+    { copier, onlySmaller: false },
+    unattended,
+  );
+  await filesToDeliver(copies, unattended).finally(() =>
+    removeFiles(madeOf(copies)),
+  );
+  for (const { reason } of copies) if (reason) throw new Error(reason);
+};
 
 const WORK = [
   ['an import', () => importing(big), `${BEFORE}, ${BEFORE}`],
@@ -113,6 +183,19 @@ const WORK = [
         { format: 'png', quality: 90, scale: 1, parts: true },
         unattended,
       ),
+    BEFORE,
+  ],
+  ['a recording', stitchingFrames, `${BEFORE}, Recording: 2 + 0`],
+  ['a web capture', capturingPage, `${BEFORE}, Web page: 1 + 0`],
+  ['a split', splitting, BEFORE],
+  [
+    'a conversion',
+    () => copying([tiny, tiny], convertTo({ format: 'jpeg', quality: 90 })),
+    BEFORE,
+  ],
+  [
+    'a video compression',
+    () => copying([clip], compressVideos('high')),
     BEFORE,
   ],
 ];

@@ -7,6 +7,7 @@ import { projectStore } from '@/device/projectStore';
 import { saveProject } from '@/imaging/saveProject';
 import { storeImage } from '@/imaging/storeImage';
 import { createProject } from '@/project/createProject';
+import { plainClip } from '../support/recordedClip';
 import { makePlain } from '../support/screenshots';
 import {
   cachedFiles,
@@ -101,6 +102,44 @@ test('cancelling an import leaves nothing', async () => {
   expect(await projectStore.list()).toEqual([]);
   expect([await listStored(), cachedFiles()]).toEqual([[], []]);
 });
+
+test.each([
+  ['split', 'Choose image'],
+  ['text', 'Library'],
+])('the %s tool names each bad file, and keeps none', async (tool, picker) => {
+  const { buffer: png } = await makePlain('red', 64, 96);
+  const huge = Buffer.from(png).fill(0x7f, 17, 20).fill(0x7f, 21, 24);
+  const garbled = Buffer.from(png).fill(1, png.length - 24, png.length - 20);
+  await launch(`/tools/${tool}`);
+  for (const [name, buffer, cause] of [
+    ['empty', new Uint8Array(), 'is empty'],
+    ['cut', png.subarray(0, -20), 'damaged'],
+    ['huge', huge, 'over the limit'],
+    ['garbled', garbled, 'damaged'],
+  ]) {
+    phone.taps = [{ name: `${name}.png`, buffer }];
+    await press(picker);
+    await screen.findByText(new RegExp(`^${name}.png: .*${cause}`));
+  }
+  expect([await listStored(), cachedFiles()]).toEqual([[], []]);
+});
+
+test.each([
+  ['/recording', 'Choose a recording', 'Stitch', async () => [plainClip(20)]],
+  ['/tools/convert', 'Choose photos', 'Convert', shots],
+])(
+  'double taps on %s open one picker, and leaving while it works leaves nothing',
+  async (path, picker, action, files) => {
+    await launch(path);
+    phone.taps = await files();
+    await pressTwice(picker);
+    await pressTwice(action);
+    await back();
+    await settle();
+    expect([phone.pickerOpenings, await projectStore.list()]).toEqual([1, []]);
+    expect([await listStored(), cachedFiles()]).toEqual([[], []]);
+  },
+);
 
 test('a damaged record hides no other, and is kept as it is', async () => {
   const { id } = await stored('Broken');

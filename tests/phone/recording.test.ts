@@ -126,7 +126,8 @@ it('gives a turned video upright, and does not blame it for a visit to the backg
   const video = await openVideo(await writeTemp('clip.mp4', buffer));
   setAppState('background');
   const frame = video.saveFrame(1);
-  setTimeout(() => setAppState('active'), 50);
+  await new Promise((resolve) => setTimeout(resolve, 50));
+  setAppState('active');
   expect(await decode(Buffer.from(await frame))).toMatchObject({
     width: 128,
     height: 64,

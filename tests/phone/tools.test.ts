@@ -180,7 +180,8 @@ test('a compressed video keeps its sound and orientation, and loses its location
   await press('Compress');
   // The user looks at another app meanwhile.
   setAppState('background');
-  setTimeout(() => setAppState('active'), 1500);
+  await new Promise((resolve) => setTimeout(resolve, 500));
+  setAppState('active');
   await press('Save to Photos');
   await screen.findByText('Saved to Photos');
   const android = process.env.EXPO_OS === 'android';

@@ -4,13 +4,16 @@ import { openFrame } from '@/device/ocr/readerFrame';
 import type { ReaderMessage, TextReader } from '@/device/ocr/types';
 import type { Job } from '@/helpers/job';
 import { Cancelled, stopIfCancelled } from '@/helpers/job';
+import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
 // eslint-disable-next-line no-restricted-imports -- assets are outside src, which is all that @/ reaches
 import page from '../../../assets/generated/reader.html';
 
 /** Tesseract, in a hidden page because Hermes has no WebAssembly. The caller closes it. */
 export const openTextReader = async (opening: Job): Promise<TextReader> => {
   // "Downloading" copies the page out of the app's package.
-  const { localUri, uri } = await Asset.fromModule(page).downloadAsync();
+  const { localUri, uri } = await Asset.fromModule(page)
+    .downloadAsync()
+    .catch(rethrowWriteError);
   stopIfCancelled(opening);
 
   let listener: ((message: ReaderMessage) => void) | undefined;

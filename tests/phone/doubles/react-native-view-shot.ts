@@ -1,5 +1,4 @@
-import { File, Paths } from 'expo-file-system';
-import { cacheFile } from './phone';
+import { Directory, File, Paths } from 'expo-file-system';
 
 const ios = process.env.EXPO_OS === 'ios';
 
@@ -8,21 +7,15 @@ export const shots = { draw: null as (() => Promise<Uint8Array>) | null };
 
 let taken = 0;
 
-/** iOS names its file by a bare path. Android makes its own first, and leaves it if the shot fails. */
+/** iOS names its file by a bare path, in a folder that the system empties. Android's is in the cache, even if the shot fails. */
 export const captureRef = async (view) => {
   if (!view.current) throw new Error('findNodeHandle failed to resolve view');
-  if (ios)
-    return cacheFile('ReactNative', 'png', await shots.draw()).replace(
-      'file://',
-      '',
-    );
-  const file = new File(
-    Paths.cache,
-    `ReactNative-snapshot-image${++taken}.png`,
-  );
+  const folder = ios ? new Directory('file:///tmp/ReactNative') : Paths.cache;
+  folder.create({ intermediates: true, idempotent: true });
+  const file = new File(folder, `ReactNative-snapshot-image${++taken}.png`);
   file.create();
   file.write(await shots.draw());
-  return file.uri;
+  return ios ? file.uri.replace('file://', '') : file.uri;
 };
 
 export const releaseCapture = (name: string) => {
