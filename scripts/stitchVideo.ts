@@ -1,9 +1,8 @@
-import sharp from 'sharp';
 import { LIMITS } from '@/constants';
 import type { NodeVideo } from '@/device/video.node';
 import { openVideo } from '@/device/video.node';
 import { unattended } from '@/helpers/job';
-import { storeImage } from '@/imaging/storeImage';
+import { storeFrame } from '@/imaging/storeImage';
 import { projectFromCuts } from '@/project/applyPlan';
 import { createProject } from '@/project/createProject';
 import type { Asset, Project } from '@/project/schema';
@@ -17,26 +16,15 @@ export interface Built {
   resumeAt?: number;
 }
 
-/** One pass over the video. The files last seconds, so they are not worth compressing. */
 const storeFrames = async (
   video: NodeVideo,
   times: number[],
 ): Promise<Asset[]> => {
-  const assets: Asset[] = [];
-  for await (const { rgba, width, height, times: shown } of video.readFrames(
-    times,
-  )) {
-    const png = await sharp(rgba, { raw: { width, height, channels: 4 } })
-      .png({ compressionLevel: 0 })
-      .toBuffer();
-    const asset = await storeImage(
-      new Uint8Array(png.buffer, png.byteOffset, png.length),
-    );
-    times.forEach((seconds, index) => {
-      if (shown.includes(seconds)) assets[index] = asset;
-    });
-  }
-  return assets;
+  const distinct = [...new Set(times)].sort((a, b) => a - b);
+  const stored: Asset[] = [];
+  for await (const file of video.saveFrames(distinct))
+    stored.push(await storeFrame(file));
+  return times.map((seconds) => stored[distinct.indexOf(seconds)]);
 };
 
 const followed = async (video: NodeVideo): Promise<Built> => {

@@ -1,7 +1,11 @@
 import type { ImageFormat, SkImage } from '@shopify/react-native-skia';
 
 export { resample } from '@/device/canvasKit/resample';
-export { decodeNow, makeSurface } from '@/device/canvasKit/surfaces';
+export {
+  decodeNow,
+  makeSurface,
+  makeSurface as makeBigSurface,
+} from '@/device/canvasKit/surfaces';
 
 export const encode = async (
   image: SkImage,

@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { describe, expect, it, vi } from 'vitest';
-import { openImage } from '@/imaging/openImage';
+import { openImage } from '@/device/decodeImage';
 import { takePixels } from '@/imaging/squeeze';
 import { coloursIn, pngOf, withLookUp } from '../../tests/support/pictures';
 import * as headless from './offThread.node.ts';

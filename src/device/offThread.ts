@@ -43,6 +43,12 @@ export const makeSurface = (size: Size, _opaque: boolean): SkSurface => {
   return surface;
 };
 
+/** For a whole output. Only the web needs time to make one. */
+export const makeBigSurface = async (
+  size: Size,
+  opaque: boolean,
+): Promise<SkSurface> => makeSurface(size, opaque);
+
 /** Trades an encoded image for its pixels. Left lazy, a big one is decoded again for every draw. */
 export const decodeNow = async (image: SkImage): Promise<SkImage> => {
   try {

@@ -1,21 +1,16 @@
 import type { PickedFile } from '@/device/types';
 
 // expo-image-picker's web picker drops the whole selection if one file is not an image.
-const pick = (
+export const chooseFiles = (
   accept: string,
   limit: number,
   capture?: string,
-): Promise<PickedFile[]> =>
+): Promise<File[]> =>
   new Promise((resolve) => {
     const input = document.createElement('input');
     const finish = (): void => {
       input.remove();
-      resolve(
-        Array.from(input.files ?? [], (file) => ({
-          uri: URL.createObjectURL(file),
-          name: file.name,
-        })),
-      );
+      resolve(Array.from(input.files ?? []));
     };
     Object.assign(input, {
       type: 'file',
@@ -29,6 +24,14 @@ const pick = (
     document.body.append(input);
     input.click();
   });
+
+const pick = async (
+  ...options: Parameters<typeof chooseFiles>
+): Promise<PickedFile[]> =>
+  (await chooseFiles(...options)).map((file) => ({
+    uri: URL.createObjectURL(file),
+    name: file.name,
+  }));
 
 export const pickImages = (limit: number): Promise<PickedFile[]> =>
   pick('image/*', limit);

@@ -7,12 +7,12 @@ import {
   Output,
 } from 'mediabunny';
 import { blobAt } from '@/device/files.web';
+import { CONTAINERS, refuseIfUndecodable } from '@/device/frames/decodable.web';
 import {
   NO_PICTURE,
   refuseAsDamaged,
   UnreadableVideo,
 } from '@/device/unreadableVideo';
-import { CONTAINERS, refuseIfUndecodable } from '@/device/video.web';
 import type { VideoTarget } from '@/device/VideoTarget';
 import { SOUND_LOST } from '@/device/VideoTarget';
 import type { Job } from '@/helpers/job';

@@ -2,8 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import sharp from 'sharp';
 import { afterAll, expect, it } from 'vitest';
+import { takePixels } from '@/imaging/squeeze';
+import { openImage } from './decodeImage';
 import { openVideo } from './video.node';
 
 const folder = mkdtempSync(join(tmpdir(), 'video-'));
@@ -20,6 +21,15 @@ const COUNTING =
   "-f lavfi -i color=s=64x128:r=10:d=10,format=gray,geq=lum='if(lt(Y,64),2*N,255)'";
 const H264 = '-c:v libx264 -crf 1 -pix_fmt yuv420p';
 const SMALL = [{ width: 4, height: 128 }];
+
+const savedPixels = async (video, seconds: number) => {
+  const files = [];
+  // Two times within one frame.
+  for await (const file of video.saveFrames([seconds, seconds + 0.01]))
+    files.push(file);
+  expect(files).toEqual([files[0], files[0]]);
+  return takePixels(openImage(files[0])).rgba;
+};
 
 it.each([
   ['B-frames', `${COUNTING} ${H264} -bf 3 -g 12`, 1],
@@ -43,9 +53,7 @@ it.each([
     const [{ rgba }] = await video.read(seconds, SMALL);
     expect(Math.abs(rgba[0] - 2 * frameOf(seconds))).toBeLessThan(2);
   }
-  const saved = await sharp(await video.saveFrame(6.15))
-    .raw()
-    .toBuffer();
+  const saved = await savedPixels(video, 6.15);
   expect(Math.abs(saved[0] - 2 * frameOf(6.15))).toBeLessThan(2);
   await video.close();
 });
@@ -75,9 +83,7 @@ it.each(['bt709', 'bt470bg'])(
     const video = await openVideo(
       ffmpeg(`${matrix}.mp4`, `${source} ${H264} -colorspace ${matrix}`),
     );
-    const saved = await sharp(await video.saveFrame(0))
-      .raw()
-      .toBuffer();
+    const saved = await savedPixels(video, 0);
     const errors = [0x20, 0xc0, 0x60].map((value, i) =>
       Math.abs(saved[i] - value),
     );

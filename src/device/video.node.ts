@@ -1,6 +1,4 @@
-import sharp from 'sharp';
 import { messageOf } from '@/helpers/messageOf';
-import type { Pixels } from '@/stitch/types';
 import { fullFrames } from './ffmpeg/fullFrames';
 import { probeVideo } from './ffmpeg/probeVideo';
 import { ShrunkStream } from './ffmpeg/ShrunkStream';
@@ -12,11 +10,9 @@ import {
   UnreadableVideo,
 } from './unreadableVideo';
 
-export interface NodeVideo extends Video {
-  /** Many full-size frames from one pass, each with those of `times` that show it. */
-  readFrames: (
-    times: number[],
-  ) => AsyncGenerator<Pixels & { times: number[] }, void>;
+export interface NodeVideo extends Omit<Video, 'saveFrame'> {
+  /** `saveFrame` for each of `times`, which must be in order, from one pass. */
+  saveFrames: (times: number[]) => AsyncGenerator<Uint8Array, void>;
 }
 
 const reasonFor = (error: unknown): string => {
@@ -45,9 +41,9 @@ export const openVideo = async (path: string): Promise<NodeVideo> => {
       await stream.close();
     }
   };
-  const readFrames = async function* (
+  const saveFrames = async function* (
     times: number[],
-  ): ReturnType<NodeVideo['readFrames']> {
+  ): ReturnType<NodeVideo['saveFrames']> {
     try {
       yield* fullFrames(probe, times);
     } catch (error) {
@@ -69,14 +65,7 @@ export const openVideo = async (path: string): Promise<NodeVideo> => {
       });
       return Promise.all(reads).catch(refuse);
     },
-    readFrames,
-    saveFrame: async (seconds) => {
-      for await (const { rgba, width, height } of readFrames([seconds])) {
-        const raw = { width, height, channels: 4 } as const;
-        return sharp(rgba, { raw }).png({ compressionLevel: 1 }).toBuffer();
-      }
-      throw new UnreadableVideo(NO_PICTURE);
-    },
+    saveFrames,
     close: () => closeAllBut([]),
   };
 };

@@ -1,9 +1,7 @@
 import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
-import { readStored } from '@/device/files';
+import { decodeImage, DECODES_TO_SRGB } from '@/device/decodeImage';
 import { srgbFilter } from '@/imaging/colour/srgbFilter';
-import { openImage } from '@/imaging/openImage';
-import { sufficientCopy } from '@/imaging/workingCopies';
-import type { Asset } from '@/project/schema';
+import { DAMAGED } from '@/imaging/headers/readHeader';
 
 export interface Source {
   image: SkImage;
@@ -11,16 +9,12 @@ export interface Source {
   colorFilter: SkColorFilter | null;
 }
 
-/** Opens bytes that Skia can draw. The caller disposes. */
-export const openSource = (bytes: Uint8Array): Source => {
+/** The upright pixels of a file that Skia can draw. The caller disposes. */
+export const decodeSource = async (bytes: Uint8Array): Promise<Source> => {
+  const image = await decodeImage(bytes);
+  if (!image) throw new Error(DAMAGED);
   // CanvasKit's surfaces are sRGB; native Skia's have no colour space.
   const managed = 'CanvasKit' in globalThis;
-  return { image: openImage(bytes), colorFilter: srgbFilter(bytes, managed) };
+  const colorFilter = DECODES_TO_SRGB ? null : srgbFilter(bytes, managed);
+  return { image, colorFilter };
 };
-
-/** The smallest stored copy with at least `scale` of the source's pixels a side. The caller disposes. */
-export const decodeSource = async (
-  asset: Asset,
-  scale: number,
-): Promise<Source> =>
-  openSource(await readStored(sufficientCopy(asset, scale).assetPath));

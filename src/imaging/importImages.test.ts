@@ -10,7 +10,7 @@ import {
   withChunk,
   worstGap,
 } from '../../tests/support/imageFiles';
-import { decodeSource } from './decodeSource';
+import { withSource } from './tiles';
 import { importImages } from './importImages';
 import { storeImage } from './storeImage';
 
@@ -33,7 +33,10 @@ const expectFaithful = async (file, scale = 1) => {
     .raw()
     .toBuffer();
   expect(
-    worstGap(drawnPixels(await decodeSource(asset, scale)), [...expected]),
+    worstGap(
+      await withSource(asset, scale, async (source) => drawnPixels(source)),
+      [...expected],
+    ),
   ).toBeLessThan(6);
   return asset;
 };
@@ -102,7 +105,9 @@ it('decodes the smallest sufficient copy of a big photo, upright', async () => {
   const asset = await expectFaithful(file, 0.1);
   const widths = [];
   for (const scale of [1, 0.51, 0.5, 0.26, 0.25, 0.01])
-    widths.push((await decodeSource(asset, scale)).image.width());
+    widths.push(
+      await withSource(asset, scale, async ({ image }) => image.width()),
+    );
   expect(widths).toEqual([2001, 2001, 1001, 1001, 501, 501]);
 });
 

@@ -5,7 +5,7 @@ import { breathe, stageOf, stopIfCancelled } from '@/helpers/job';
 import { deleteProject } from '@/imaging/manageProjects';
 import { removeAssets } from '@/imaging/removeAssets';
 import { saveProject } from '@/imaging/saveProject';
-import { storeImage } from '@/imaging/storeImage';
+import { storeFrame } from '@/imaging/storeImage';
 import { projectFromCuts } from '@/project/applyPlan';
 import { createProject } from '@/project/createProject';
 import type { Asset, Project } from '@/project/schema';
@@ -33,8 +33,15 @@ const saveFrames = async (
   const stored: Asset[] = [];
   let project: Project;
   try {
-    for (const seconds of distinct) {
-      stored.push(await storeImage(await video.saveFrame(seconds)));
+    let next: Promise<Uint8Array> | undefined;
+    for (const [index, seconds] of distinct.entries()) {
+      const frame = next ?? video.saveFrame(seconds);
+      // The next frame is decoded while this one is written.
+      const later = distinct.at(index + 1);
+      next = later === undefined ? undefined : video.saveFrame(later);
+      // Its failure is thrown in its own turn, if that comes.
+      next?.catch(() => undefined);
+      stored.push(await storeFrame(await frame));
       job.onProgress(stored.length / (distinct.length + 1));
       await breathe(job);
     }

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { ClipOp } from '@shopify/react-native-skia';
-import { makeSurface } from '@/device/offThread';
+import { makeBigSurface } from '@/device/offThread';
 import { bandsOf } from '@/helpers/bandsOf';
 import type { Rect } from '@/helpers/geometry';
 import { boundsOf, intersect, mapRect, onAxis } from '@/helpers/geometry';
@@ -13,6 +13,8 @@ import {
   hasClearCorners,
 } from '@/imaging/drawProject';
 import { drawMarks } from '@/imaging/marks/drawMarks';
+import { drawPatches } from '@/imaging/marks/drawPatch';
+import { tintsOf } from '@/imaging/marks/patchTint';
 import { redactedTiles } from '@/imaging/marks/redactedTiles';
 import type { Scene } from '@/imaging/scaleScene';
 import type { Tile } from '@/imaging/tiles';
@@ -79,19 +81,19 @@ const drawPiece = async (
 ): Promise<void> => {
   const { item, kept } = placed;
   const patches = scene.patches.get(item.assetPath) ?? [];
+  const tints = tintsOf(source, patches);
+  // A patch's grain is measured in canvas pixels.
+  const unscaled = { ...placed, scale: placed.scale / scene.scale };
   const area = unrotateRect(mapRect(rect, placed.rect, kept), item);
   const size = rotateSize(rect, item.rotation);
   for (const { from, to } of bandsOf(area, size, STEP_PIXELS)) {
     const tile = await cutTile(source, from, to);
-    const band = {
-      area: from,
-      size: to,
-      itemScale: placed.scale / scene.scale,
-    };
+    const band = { area: from, size: to, tints };
     const redone = await redactedTiles(source, patches, band);
     drawIn(canvas, slot, () => {
       drawTiles(canvas, placed, [tile]);
       drawTiles(canvas, placed, redone, scene.project.background);
+      drawPatches(canvas, unscaled, patches, tints, from);
     });
     for (const { image } of [tile, ...redone]) image.dispose();
     stopIfCancelled(job);
@@ -129,7 +131,7 @@ export const renderRegions = async (
   const { project, layout } = scene;
   const slots = stack(regions, layout);
   const { x, y, width, height } = slots[slots.length - 1].to;
-  const surface = makeSurface(
+  const surface = await makeBigSurface(
     { width: x + width, height: y + height },
     flatten || !hasClearCorners(project),
   );

@@ -1,19 +1,16 @@
-import { LIMITS } from '@/constants';
+import { BIG_PIXELS, LIMITS } from '@/constants';
+import { uprightSize } from '@/device/decodeImage';
 import { writeStored } from '@/device/files';
 import { recodeImage } from '@/device/recodeImage';
 import type { Recoding } from '@/device/Recoding';
 import { formatSize } from '@/helpers/formatSize';
+import type { Size } from '@/helpers/geometry';
 import { newId } from '@/helpers/newId';
 import { NotEnoughSpace, rethrowWriteError } from '@/helpers/NotEnoughSpace';
 import type { Header } from '@/imaging/headers/Header';
 import { DAMAGED, readHeader } from '@/imaging/headers/readHeader';
-import { openImage } from '@/imaging/openImage';
 import { removeAssets } from '@/imaging/removeAssets';
-import {
-  BIG_PIXELS,
-  copyFormatOf,
-  workingCopies,
-} from '@/imaging/workingCopies';
+import { copyFormatOf, workingCopies } from '@/imaging/workingCopies';
 import type { Asset } from '@/project/schema';
 
 const CONVERTED_QUALITY = 0.97;
@@ -89,17 +86,11 @@ export const makeDrawable = async (bytes: Uint8Array): Promise<Checked> => {
     : check(await convert(bytes, given.header));
 };
 
-/** Adds an encoded image to the app's storage. */
-export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
-  const { header, cleaned } = await makeDrawable(bytes);
-  // Skia's own idea of the upright size, since Skia will draw it.
-  const image = openImage(cleaned);
-  const asset = {
-    assetPath: `${newId()}.${header.format}`,
-    width: image.width(),
-    height: image.height(),
-  };
-  image.dispose();
+const store = async (
+  { header, cleaned }: Checked,
+  { width, height }: Size,
+): Promise<Asset> => {
+  const asset = { assetPath: `${newId()}.${header.format}`, width, height };
   try {
     await writeStored(asset.assetPath, cleaned);
     await storeCopies(asset, cleaned);
@@ -108,4 +99,18 @@ export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
     throw error;
   }
   return asset;
+};
+
+/** Adds an encoded image to the app's storage. */
+export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
+  const checked = await makeDrawable(bytes);
+  const size = await uprightSize(checked.cleaned);
+  if (!size) throw new Error(DAMAGED);
+  return store(checked, size);
+};
+
+/** The same for a video's frame. It is upright and freshly encoded, so nothing need decode it yet. */
+export const storeFrame = async (bytes: Uint8Array): Promise<Asset> => {
+  const checked = check(bytes);
+  return store(checked, checked.header);
 };

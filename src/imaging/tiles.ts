@@ -1,8 +1,10 @@
 import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
-import { decodeNow, resample } from '@/device/offThread';
+import { readStored } from '@/device/files';
+import { resample } from '@/device/offThread';
 import type { Rect, Size } from '@/helpers/geometry';
 import { boundsOf, mapRect } from '@/helpers/geometry';
 import { decodeSource } from '@/imaging/decodeSource';
+import { sufficientCopy } from '@/imaging/workingCopies';
 import type { Asset } from '@/project/schema';
 
 /** Decoded pixels, at any resolution, of a part of a source. Whoever asked for it disposes `image`. */
@@ -22,8 +24,8 @@ export const withSource = async <Result>(
   scale: number,
   work: (source: Tile) => Promise<Result>,
 ): Promise<Result> => {
-  const { image: encoded, colorFilter } = await decodeSource(asset, scale);
-  const image = await decodeNow(encoded);
+  const bytes = await readStored(sufficientCopy(asset, scale).assetPath);
+  const { image, colorFilter } = await decodeSource(bytes);
   try {
     return await work({ image, colorFilter, area: boundsOf(asset) });
   } finally {

@@ -1,8 +1,7 @@
+import { BIG_PIXELS } from '@/constants';
 import type { Size } from '@/helpers/geometry';
 import type { Asset } from '@/project/schema';
 
-/** Screenshots, even a tablet's, stay under this and need no copies. */
-export const BIG_PIXELS = 6_000_000;
 /** Halving stops once a copy is this small. */
 const SMALL_PIXELS = 1_000_000;
 

@@ -6,11 +6,14 @@ const SLICE_MS = 12;
 /** Awaited between small steps of work. It gives way to the screen only when a slice is used up. */
 export type Pace = () => Promise<void>;
 
-export const pacerFor = (job: Pick<Job, 'signal'>): Pace => {
+export const pacerFor = (
+  job: Pick<Job, 'signal'>,
+  sliceMs = SLICE_MS,
+): Pace => {
   let since = Date.now();
   return async () => {
     stopIfCancelled(job);
-    if (Date.now() - since < SLICE_MS) return;
+    if (Date.now() - since < sliceMs) return;
     await breathe(job);
     since = Date.now();
   };

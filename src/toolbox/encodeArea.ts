@@ -1,11 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { Skia } from '@shopify/react-native-skia';
-import { decodeNow, makeSurface } from '@/device/offThread';
+import { makeBigSurface } from '@/device/offThread';
 import { bandsOf } from '@/helpers/bandsOf';
 import type { Rect, Size } from '@/helpers/geometry';
 import type { Job } from '@/helpers/job';
 import { breathe } from '@/helpers/job';
-import { openSource } from '@/imaging/decodeSource';
+import { decodeSource } from '@/imaging/decodeSource';
 import type { Encoding } from '@/imaging/encodeImage';
 import { encodeImage, keepsAlpha } from '@/imaging/encodeImage';
 import { withPaint } from '@/imaging/paints';
@@ -22,8 +22,7 @@ export const withPixels = async <Result>(
   drawable: Uint8Array,
   work: (source: Tile) => Promise<Result>,
 ): Promise<Result> => {
-  const { image: encoded, colorFilter } = openSource(drawable);
-  const image = await decodeNow(encoded);
+  const { image, colorFilter } = await decodeSource(drawable);
   return work({ image, colorFilter, area: imageBounds(image) }).finally(() =>
     image.dispose(),
   );
@@ -36,7 +35,7 @@ export const encodeArea = async (
   job: Job,
 ): Promise<Uint8Array> => {
   const flatten = !keepsAlpha(encoding.format);
-  const surface = makeSurface(size, flatten);
+  const surface = await makeBigSurface(size, flatten);
   let image: SkImage;
   try {
     const canvas = surface.getCanvas();

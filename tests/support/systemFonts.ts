@@ -8,10 +8,8 @@ const FONT =
 export const supplySystemFonts = () => {
   const fonts = Skia.TypefaceFontProvider.Make();
   const data = Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT)));
-  fonts.registerFont(
-    Skia.Typeface.MakeFreeTypeFaceFromData(data),
-    'sans-serif',
-  );
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
+  if (typeface) fonts.registerFont(typeface, 'sans-serif');
   const make = Skia.ParagraphBuilder.Make.bind(Skia.ParagraphBuilder);
   Skia.ParagraphBuilder.Make = (style) => {
     const builder = make(style, fonts);

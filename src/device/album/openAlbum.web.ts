@@ -1,58 +1,64 @@
 import type { Album } from '@/device/album/Album';
-import { removeTemp } from '@/device/files';
-import { OUT_OF_MEMORY } from '@/device/outOfMemory';
-import { pickImages } from '@/device/pickers';
+import { chooseFiles } from '@/device/pickers.web';
+import { imageCodecs } from '@/device/workers/imageCodecs.web';
+import type { Job } from '@/helpers/job';
+import { pacerFor } from '@/stitch/pacer';
 
 export const SCANS_PICKED_FILES: boolean = true;
 
-const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+/** The last scan's files, by the address that shows each. */
+const picked = new Map<string, File>();
 
-const shrink: Album['shrink'] = async ({ uri }, side) => {
-  const image = await createImageBitmap(await blobAt(uri));
-  const size = { width: image.width, height: image.height };
-  const small = await createImageBitmap(image, {
-    resizeWidth: 4 * side,
-    resizeHeight: 4 * side,
-    resizeQuality: 'high',
-  }).finally(() => image.close());
-  const context = new OffscreenCanvas(side, side).getContext('2d', {
-    willReadFrequently: true,
-  });
-  if (!context) throw new Error(OUT_OF_MEMORY);
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(small, 0, 0, side, side);
-  small.close();
-  const rgba = new Uint8Array(context.getImageData(0, 0, side, side).data);
-  return { pixels: { width: side, height: side, rgba }, size };
+const fileOf = ({ id }: { id: string }): File => {
+  const file = picked.get(id);
+  if (!file) throw new Error('The file is no longer picked.');
+  return file;
 };
 
-const digest: Album['digest'] = async ({ uri }, start, length) => {
-  const part = (await blobAt(uri)).slice(start, start + length);
-  const bytes = await part.arrayBuffer();
-  return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)).join();
+/** Making or revoking an address waits for the browser, which adds up over thousands. */
+const replacePicked = async (
+  files: File[],
+  job: Pick<Job, 'signal'>,
+): Promise<void> => {
+  const pace = pacerFor(job);
+  for (const uri of picked.keys()) {
+    URL.revokeObjectURL(uri);
+    picked.delete(uri);
+    await pace();
+  }
+  for (const file of files) {
+    picked.set(URL.createObjectURL(file), file);
+    await pace();
+  }
 };
-
-let lastPicked: string[] = [];
 
 /** A browser has no library, so the user picks the files. */
 export const openAlbum = async (): Promise<Album | 'denied' | null> => {
-  const files = await pickImages(Infinity);
+  const files = await chooseFiles('image/*', Infinity);
   if (files.length === 0) return null;
-  await Promise.all(lastPicked.map(removeTemp));
-  lastPicked = files.map(({ uri }) => uri);
   const unknown = { modified: null, taken: null, duration: null };
   return {
     limited: false,
-    list: async () =>
-      files.map(({ uri, name }) => ({
-        id: uri,
+    list: async (job) => {
+      await replacePicked(files, job);
+      return Array.from(picked, ([id, { name }]) => ({
+        id,
         name,
         video: false,
         ...unknown,
-      })),
-    locate: async ({ id }) => ({ uri: id, bytes: (await blobAt(id)).size }),
-    digest,
-    shrink,
+      }));
+    },
+    locate: async (entry) => ({ uri: entry.id, bytes: fileOf(entry).size }),
+    digest: async (item, start, length) => {
+      const bytes = await fileOf(item)
+        .slice(start, start + length)
+        .arrayBuffer();
+      return new Uint8Array(
+        await crypto.subtle.digest('SHA-256', bytes),
+      ).join();
+    },
+    shrink: async (item, side) =>
+      (await imageCodecs).shrink(fileOf(item), side),
     // A picked file has no lasting id to remember it by.
     recall: async () => '',
     keep: () => undefined,

@@ -1,9 +1,10 @@
 // CanvasKit's software drawing takes about 100 ns a pixel for anything but a straight copy of an
-// opaque image. A JavaScript loop under a JIT is some twenty times quicker, so resizing is done here.
+// opaque image. A loop made for the job takes 1 to 4, so resizing is done here.
 import type { SkImage } from '@shopify/react-native-skia';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { averageAreas } from '@/device/canvasKit/averageAreas';
-import { withWords } from '@/device/canvasKit/withWords';
+import { pace } from '@/device/canvasKit/pace';
+import { isOpaque, withWords, wordsOf } from '@/device/canvasKit/withWords';
 import { OUT_OF_MEMORY } from '@/device/outOfMemory';
 import { bandsOf } from '@/helpers/bandsOf';
 import type { Rect, Size } from '@/helpers/geometry';
@@ -11,15 +12,6 @@ import { roundOut } from '@/helpers/roundRect';
 
 /** Small enough to stay in the processor's cache. */
 const BAND_PIXELS = 250_000;
-
-const wordsOf = (bytes: Uint8Array): Int32Array =>
-  new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4);
-
-const isOpaque = (words: Int32Array): boolean => {
-  let all = -1;
-  for (let at = 0; at < words.length; at++) all &= words[at];
-  return all >>> 24 === 255;
-};
 
 export const resample = async (
   image: SkImage,
@@ -31,6 +23,7 @@ export const resample = async (
   let alphaType = AlphaType.Opaque;
 
   for (const { from, to } of bandsOf(area, { width, height }, BAND_PIXELS)) {
+    await pace();
     const read = roundOut(from);
     const words = wordsOf(bytes).subarray(
       to.y * width,

@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { AlphaType } from '@shopify/react-native-skia';
 import type { CanvasKit, Image } from 'canvaskit-wasm';
 import { OUT_OF_MEMORY } from '@/device/outOfMemory';
+import { readRgba } from '@/device/readRgba';
 import type { Rect } from '@/helpers/geometry';
 
 /** How Skia's web build wraps an image. */
@@ -10,6 +11,22 @@ interface WrappedImage extends SkImage {
   ref: Image;
 }
 
+export const wordsOf = ({
+  buffer,
+  byteOffset,
+  byteLength,
+}: ArrayBufferView): Int32Array =>
+  new Int32Array(buffer, byteOffset, byteLength / 4);
+
+export const isOpaque = (words: Int32Array): boolean => {
+  let all = -1;
+  for (let at = 0; at < words.length; at++) all &= words[at];
+  return all >>> 24 === 255;
+};
+
+/** A file that the browser decoded is not. */
+const isWrapped = (image: SkImage): image is WrappedImage => 'ref' in image;
+
 /** Lends RGBA pixels where they lie in WebAssembly's memory, which saves copying them out. `work` must not call Skia. */
 export const withWords = (
   image: SkImage,
@@ -17,7 +34,9 @@ export const withWords = (
   alphaType: AlphaType,
   work: (words: Int32Array) => void,
 ): void => {
-  const { CanvasKit: kit, ref } = image as WrappedImage;
+  if (!isWrapped(image))
+    return work(wordsOf(readRgba(image, { x, y, width, height }, alphaType)));
+  const { CanvasKit: kit, ref } = image;
   const room = kit.Malloc(Uint8Array, 4 * width * height);
   try {
     const info = {

@@ -11,6 +11,7 @@ export async function* decodeFrames(
   first: number,
   filters: string,
   bytes: number,
+  codec: 'rawvideo' | 'bmp' = 'rawvideo',
 ): AsyncGenerator<Uint8Array, void> {
   const key = keyFrameBefore(probe, first);
   const seconds = ((probe.stamps[key] + 0.5) * probe.tick).toFixed(6);
@@ -24,7 +25,7 @@ export async function* decodeFrames(
     [
       ...['-v', 'error', '-nostdin', '-copyts', ...seek, ...probe.input],
       ...['-filter_complex', graph, '-filter_complex_threads', '1', '-an'],
-      ...['-vsync', 'passthrough', '-f', 'rawvideo', 'pipe:1'],
+      ...['-vsync', 'passthrough', '-c:v', codec, '-f', 'rawvideo', 'pipe:1'],
     ],
     { stdio: ['ignore', 'pipe', 'pipe'] },
   );

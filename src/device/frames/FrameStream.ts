@@ -13,6 +13,8 @@ export class FrameStream {
   private samples?: AsyncGenerator<VideoSample, void>;
   /** Frames that follow one another, up to the last one decoded. */
   private recent: CopiedFrame[] = [];
+  /** Memory to use again. Left to the collector, it piles up by the hundred megabytes. */
+  private readonly spares: Uint8Array[] = [];
 
   constructor(private readonly track: InputVideoTrack) {
     this.packets = new EncodedPacketSink(track);
@@ -40,10 +42,15 @@ export class FrameStream {
     }
   }
 
-  async stop(): Promise<void> {
+  private async stop(): Promise<void> {
     await this.samples?.return();
     this.samples = undefined;
-    this.recent = [];
+    this.forget(this.recent.length);
+  }
+
+  private forget(count: number): void {
+    for (const { plane } of this.recent.splice(0, count))
+      this.spares.push(plane.bytes);
   }
 
   private async startOf(time: number): Promise<number> {
@@ -60,14 +67,13 @@ export class FrameStream {
   ): Promise<CopiedFrame> {
     const isOld = ({ timestamp }: { timestamp: number }): boolean =>
       timestamp < oldest - HAIR;
-    const spares = this.recent.filter(isOld);
-    this.recent = this.recent.slice(spares.length);
+    this.forget(this.recent.filter(isOld).length);
     for (;;) {
       const { value: sample } = await samples.next();
       if (!sample) throw new Error('The video ends before its last frame.');
       try {
         if (isOld(sample)) continue;
-        const frame = await copyFrame(sample, spares.pop()?.plane.bytes);
+        const frame = await copyFrame(sample, this.spares.pop());
         this.recent.push(frame);
         if (frame.timestamp > wanted - HAIR) return frame;
       } finally {

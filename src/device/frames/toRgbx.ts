@@ -8,15 +8,46 @@ const MATRICES: Record<string, [number, number] | undefined> = {
 };
 const BT709: [number, number] = [0.2126, 0.0722];
 
+/** Fixed point is several times quicker than clamping floats. */
+const ONE = 1 << 16;
+
+const levelOf = (value: number): number =>
+  value < 0 ? 0 : value > 0xffffff ? 255 : value >> 16;
+
+const pack = (grey: number, red: number, green: number, blue: number): number =>
+  levelOf(grey + red) |
+  (levelOf(grey + green) << 8) |
+  (levelOf(grey + blue) << 16) |
+  (255 << 24);
+
+const fillRow = (
+  row: Int32Array,
+  bytes: Uint8Array,
+  [from, uFrom, vFrom, step]: number[],
+  [gain, lift, redOfV, greenOfU, greenOfV, blueOfU]: Int32Array,
+): void => {
+  for (let x = 0, at = 0; x < row.length; x += 2, at += step) {
+    const u = bytes[uFrom + at] - 128;
+    const v = bytes[vFrom + at] - 128;
+    const red = lift + redOfV * v;
+    const green = lift + greenOfU * u + greenOfV * v;
+    const blue = lift + blueOfU * u;
+    row[x] = pack(bytes[from + x] * gain, red, green, blue);
+    if (x + 1 < row.length)
+      row[x + 1] = pack(bytes[from + x + 1] * gain, red, green, blue);
+  }
+};
+
 /**
- * The colours of a 4:2:0 frame, whose `layout` has two planes (NV12) or three (I420). Chromium's
+ * Fills `output` with the colours of a 4:2:0 frame, whose `layout` has two planes (NV12) or three (I420). Chromium's
  * own conversion saves time by weakening blue, and is out by ten levels in strong colours.
  */
 export const toRgbx = (
   { bytes, width, height, fullRange }: Plane,
   layout: PlaneLayout[],
   matrix: string,
-): Uint8ClampedArray => {
+  output: Uint8ClampedArray,
+): void => {
   const [red, blue] = MATRICES[matrix] ?? BT709;
   const [black, gain, swing] = fullRange
     ? [0, 1, 2]
@@ -27,19 +58,23 @@ export const toRgbx = (
   const [luma, us] = layout;
   const vs = layout.at(2) ?? { ...us, offset: us.offset + 1 };
   const step = layout.length === 2 ? 2 : 1;
-  const rgbx = new Uint8ClampedArray(width * height * 4).fill(255);
-  for (let y = 0, to = 0; y < height; y++) {
-    const row = luma.offset + y * luma.stride;
-    const uRow = us.offset + (y >> 1) * us.stride;
-    const vRow = vs.offset + (y >> 1) * vs.stride;
-    for (let x = 0; x < width; x++, to += 4) {
-      const grey = (bytes[row + x] - black) * gain;
-      const u = bytes[uRow + (x >> 1) * step] - 128;
-      const v = bytes[vRow + (x >> 1) * step] - 128;
-      rgbx[to] = grey + redOfV * v;
-      rgbx[to + 1] = grey + greenOfU * u + greenOfV * v;
-      rgbx[to + 2] = grey + blueOfU * u;
-    }
+  const factors = Int32Array.of(
+    ...[gain, 0.5 - black * gain, redOfV, greenOfU, greenOfV, blueOfU].map(
+      (factor) => Math.round(factor * ONE),
+    ),
+  );
+  const words = new Int32Array(output.buffer);
+  for (let y = 0; y < height; y++) {
+    fillRow(
+      words.subarray(y * width, (y + 1) * width),
+      bytes,
+      [
+        luma.offset + y * luma.stride,
+        us.offset + (y >> 1) * us.stride,
+        vs.offset + (y >> 1) * vs.stride,
+        step,
+      ],
+      factors,
+    );
   }
-  return rgbx;
 };

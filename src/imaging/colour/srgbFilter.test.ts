@@ -1,7 +1,7 @@
 import { deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { openImage } from '@/imaging/openImage';
+import { openImage } from '@/device/decodeImage';
 import {
   drawnPixels,
   quartered,

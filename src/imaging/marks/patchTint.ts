@@ -8,6 +8,9 @@ import type { Patch } from '@/project/marks/patchesOf';
 
 export type Tint = [red: number, green: number, blue: number];
 
+/** By redaction. */
+export type Tints = Partial<Record<string, Tint>>;
+
 export const GREY: Tint = [150, 150, 150];
 
 const SAMPLES_A_SIDE = 32;
@@ -52,3 +55,11 @@ export const patchTint = (source: Tile, id: string, patches: Patch[]): Tint => {
   }
   return count > 0 ? [sum[0] / count, sum[1] / count, sum[2] / count] : GREY;
 };
+
+export const tintsOf = (source: Tile, patches: Patch[]): Tints =>
+  Object.fromEntries(
+    [...new Set(patches.map(({ id }) => id))].map((id) => [
+      id,
+      patchTint(source, id, patches),
+    ]),
+  );

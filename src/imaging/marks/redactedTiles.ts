@@ -2,8 +2,9 @@ import { makeSurface, resample } from '@/device/offThread';
 import type { Rect, Size } from '@/helpers/geometry';
 import { boundsOf, grow, intersect, mapRect } from '@/helpers/geometry';
 import { roundOut } from '@/helpers/roundRect';
-import { drawPatch } from '@/imaging/marks/drawPatch';
-import { patchTint } from '@/imaging/marks/patchTint';
+import { blankOut } from '@/imaging/marks/drawPatch';
+import type { Tints } from '@/imaging/marks/patchTint';
+import { GREY } from '@/imaging/marks/patchTint';
 import { withPaint } from '@/imaging/paints';
 import type { Tile } from '@/imaging/tiles';
 import { cutTile } from '@/imaging/tiles';
@@ -14,12 +15,12 @@ const BLEED = 3;
 
 /**
  * Tiles to lay over `area` of a full-size source, once that is resized to `size`. They redo every
- * output pixel that a hidden one could have reached, with the patches laid on before resizing.
+ * output pixel that a hidden one could have reached, with the patches' places blanked before resizing.
  */
 export const redactedTiles = async (
   source: Tile,
   patches: Patch[],
-  { area, size, itemScale }: { area: Rect; size: Size; itemScale: number },
+  { area, size, tints }: { area: Rect; size: Size; tints: Tints },
 ): Promise<Tile[]> => {
   const output = boundsOf(size);
   const tiles: Tile[] = [];
@@ -43,11 +44,8 @@ export const redactedTiles = async (
       canvas.drawImage(cut.image, inside.x, inside.y, paint);
     });
     cut.image.dispose();
-    for (const patch of patches.filter((other) =>
-      intersect(roundOut(other.rect), whole),
-    )) {
-      drawPatch(canvas, patch, patchTint(source, patch.id, patches), itemScale);
-    }
+    for (const patch of patches)
+      blankOut(canvas, patch, tints[patch.id] ?? GREY);
     const patched = surface.makeImageSnapshot();
     surface.dispose();
     const image = await resample(
