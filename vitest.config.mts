@@ -16,6 +16,7 @@ export default defineConfig({
   },
   test: {
     include: ['{src,scripts}/**/*.test.ts', 'tests/*.test.ts'],
+    globalSetup: 'scripts/headless/ownTempFolder.mjs',
     server: { deps: { inline: ['@shopify/react-native-skia'] } },
     testTimeout: 60_000,
   },

@@ -2,12 +2,18 @@
 // One bundle starts several times faster than the same modules loaded one by one.
 import { build } from 'esbuild';
 import { rmSync } from 'node:fs';
+import { constants } from 'node:os';
 import { pathToFileURL } from 'node:url';
 import { EXTENSIONS, fromRoot, HEADLESS_SKIA, SKIA } from './resolve.mjs';
+import ownTempFolder from './ownTempFolder.mjs';
 
 const [script] = process.argv.splice(2, 1);
 const outfile = fromRoot(`node_modules/.cache/headless/${process.pid}.mjs`);
 process.once('exit', () => rmSync(outfile, { force: true }));
+process.once('exit', ownTempFolder());
+// A signal would otherwise end the process without its exit handlers.
+for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM'])
+  process.once(signal, () => process.exit(128 + constants.signals[signal]));
 
 await build({
   entryPoints: [fromRoot(script)],
