@@ -58,3 +58,19 @@ test("leaves a camera's photo whole", async () => {
   const blocks = await blocksOf((await makePagePhoto()).file.buffer);
   expect(blocks.map(({ kind }) => kind)).toEqual(['photo']);
 });
+
+test('keeps a heavy m, which is as wide and as full as a bubble', async () => {
+  const m = '<path d="M100 100h90v60h-22v-42h-12v42h-22v-42h-12v42h-22z"/>';
+  const [{ image }] = await blocksOf(drawn(m));
+  expect(image.values.filter((value) => value < INK)).toHaveLength(4392);
+});
+
+test('finds a short message whose bubble is all ripples from JPEG', async () => {
+  const bubble =
+    '<rect x="82" y="101" width="82" height="48" rx="22" fill="#0a84ff"/>';
+  const message = drawn(`${bubble}<g fill="#fff">${letters(114, 22)}</g>`);
+  const blocks = await blocksOf(
+    await sharp(message).jpeg({ quality: 50 }).toBuffer(),
+  );
+  expect(blocks.map(({ top }) => top)).toEqual([114]);
+});
