@@ -2,9 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { AwayWhileTyping } from '@/components/AwayWhileTyping';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Dock } from '@/components/Dock';
+import { HeaderActions } from '@/components/HeaderActions';
 import { KeyboardRoom } from '@/components/KeyboardRoom';
 import { Measured } from '@/components/Measured';
 import { Notice } from '@/components/Notice';
@@ -47,14 +49,14 @@ export const Workbench = ({
   const problem = error ?? chooser.error;
   const maxHeight = useWindowDimensions().height * CONTROLS_SHARE;
 
-  const { playhead, from, to, picks } = timeline;
+  const { from, to, picks } = timeline;
   const tileTimes = Array.from(
     { length: TILES },
     (_, tile) => ((tile + 0.5) / TILES) * video.duration,
   );
   const pictures = useFramePictures(
     video,
-    playhead,
+    timeline,
     [...picks, ...tileTimes],
     working,
   );
@@ -83,12 +85,14 @@ export const Workbench = ({
   }, [isSample]);
 
   const change = (): ReactElement => (
-    <Button
-      kind="plain"
-      label="Change"
-      disabled={working || chooser.opening}
-      onPress={chooser.choose}
-    />
+    <HeaderActions>
+      <Button
+        kind="plain"
+        label="Change"
+        disabled={working || chooser.opening}
+        onPress={chooser.choose}
+      />
+    </HeaderActions>
   );
 
   return (
@@ -133,19 +137,21 @@ export const Workbench = ({
               keyboardShouldPersistTaps="handled"
               style={{ maxHeight }}
             >
-              <Box style={styles.stepper}>
-                <Stepper timeline={timeline} />
-              </Box>
-              <Measured style={styles.filmstrip}>
-                {({ width }) => (
-                  <Filmstrip
-                    width={width}
-                    tiles={tileTimes.map(pictures.smallAt)}
-                    timeline={timeline}
-                    trimming={mode !== 'pick'}
-                  />
-                )}
-              </Measured>
+              <AwayWhileTyping>
+                <Box style={styles.stepper}>
+                  <Stepper timeline={timeline} />
+                </Box>
+                <Measured style={styles.filmstrip}>
+                  {({ width }) => (
+                    <Filmstrip
+                      width={width}
+                      tiles={tileTimes.map(pictures.smallAt)}
+                      timeline={timeline}
+                      trimming={mode !== 'pick'}
+                    />
+                  )}
+                </Measured>
+              </AwayWhileTyping>
               <Box gap="sm" style={styles.section}>
                 {outcome ? (
                   <OutcomeNotice outcome={outcome} onMode={changeMode} />
