@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentPropsWithRef, ComponentType, ReactElement } from 'react';
 import { use } from 'react';
 import type { TextInputProps } from 'react-native';
 import { StyleSheet, TextInput } from 'react-native';
@@ -11,7 +11,9 @@ export const Field = ({
   as: Input = TextInput,
   style,
   ...props
-}: TextInputProps & { as?: ComponentType<TextInputProps> }): ReactElement => {
+}: ComponentPropsWithRef<typeof TextInput> & {
+  as?: ComponentType<TextInputProps>;
+}): ReactElement => {
   const palette = usePalette();
   return (
     <Input

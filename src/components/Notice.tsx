@@ -8,6 +8,7 @@ import { Label } from '@/components/Label';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 
 const LOOKS = {
   info: {
@@ -46,6 +47,7 @@ export const Notice = ({
   onDismiss?: () => void;
 }): ReactElement => {
   const palette = usePalette();
+  const textScale = useTextScale();
   const look = LOOKS[kind];
   useAnnouncement([title, message].filter(Boolean).join('. '));
   const cramped =
@@ -62,7 +64,7 @@ export const Notice = ({
     >
       {!cramped && <Icon name={icon ?? look.icon} size={20} tone={look.tone} />}
       <Box row wrap fill style={styles.body}>
-        <Box style={styles.text}>
+        <Box style={[styles.text, { flexBasis: 80 * textScale }]}>
           {title !== undefined && (
             <Label kind="strong" tone={look.tone}>
               {title}
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
   },
   cramped: { paddingLeft: SPACE.xs },
   body: { justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 80, padding: SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 1, padding: SPACE.sm },
 });

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Live } from '@/atoms/live';
 import { mapLive } from '@/atoms/live';
-import { FONT, RADIUS, TOUCH_SIZE, TYPE_SIZE } from '@/constants';
+import { Field } from '@/components/Field';
+import { FONT } from '@/constants';
 import { useLiveText } from '@/hooks/useLiveText';
-import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
+
+const report = (text: string, to?: (value: number) => void): void => {
+  // Many keypads have a decimal comma.
+  const number = Number.parseFloat(text.replace(',', '.'));
+  if (Number.isFinite(number)) to?.(number);
+};
 
 /** Shows a number, and reports a typed one when the field is left. */
 export const NumberField = ({
@@ -14,6 +21,7 @@ export const NumberField = ({
   live,
   decimal = false,
   disabled = false,
+  onType,
   onChange,
 }: {
   label: string;
@@ -21,25 +29,27 @@ export const NumberField = ({
   live?: Live<number>;
   decimal?: boolean;
   disabled?: boolean;
+  onType?: (value: number) => void;
   onChange: (value: number) => void;
 }): ReactElement => {
-  const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [typed, setTyped] = useState<string | null>(null);
   const [text, ref] = useLiveText(
     typed ?? String(value),
     live && mapLive(live, String),
   );
 
+  const type = (text: string): void => {
+    setTyped(text);
+    report(text, onType);
+  };
   const finish = (): void => {
-    // Many keypads have a decimal comma.
-    const number = Number.parseFloat(typed?.replace(',', '.') ?? '');
-    if (Number.isFinite(number)) onChange(number);
+    report(typed ?? '', onChange);
     setTyped(null);
   };
 
   return (
-    <TextInput
+    <Field
       aria-label={label}
       ref={ref}
       value={text}
@@ -47,27 +57,18 @@ export const NumberField = ({
       inputMode={decimal ? 'decimal' : 'numeric'}
       enterKeyHint="done"
       selectTextOnFocus
-      onChangeText={setTyped}
+      onChangeText={type}
       onBlur={finish}
-      style={[
-        styles.field,
-        {
-          width: 54 * fontScale,
-          color: palette.text,
-          backgroundColor: palette.raised,
-        },
-      ]}
+      style={[styles.field, { width: 54 * textScale }]}
     />
   );
 };
 
 const styles = StyleSheet.create({
   field: {
-    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
     padding: 0,
-    borderRadius: RADIUS.sm,
     fontFamily: FONT.strong,
-    fontSize: TYPE_SIZE.body,
     textAlign: 'center',
   },
 });

@@ -19,6 +19,7 @@ export const Page = ({
     <KeyboardRoom>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: footer ? 0 : bottom },
@@ -40,6 +41,7 @@ export const Page = ({
 };
 
 const styles = StyleSheet.create({
+  scroller: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center' },
   column: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH },
   footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm + SPACE.xs },

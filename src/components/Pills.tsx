@@ -7,8 +7,6 @@ import { RadioGroup } from '@/components/RadioGroup';
 import { RADIUS, SPACE } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 
-export type { Choice } from '@/components/RadioGroup';
-
 /** One choice among a few. */
 export const Pills = <Value extends string | number>(
   props: Choosing<Value>,

@@ -25,6 +25,7 @@ export const Slider = ({
   step = 1,
   disabled = false,
   nudge = false,
+  asTyped = false,
   snap = asSlid,
   onSlide,
   onChange,
@@ -40,6 +41,8 @@ export const Slider = ({
   disabled?: boolean;
   /** Puts buttons for one step at the track's ends, in place of the name. */
   nudge?: boolean;
+  /** Takes a number at each key. On a phone, tapping the screen's main button leaves no field. */
+  asTyped?: boolean;
   /** Adjusts values that come from a finger. Typed and nudged ones stay exact. */
   snap?: (value: number) => number;
   onSlide?: (value: number) => void;
@@ -63,6 +66,9 @@ export const Slider = ({
   };
   const shareOf = (number: number): number =>
     max > min ? (number - min) / (max - min) : 0;
+  const take = (typed: number): void => {
+    if (legal(typed) !== value) onChange(legal(typed));
+  };
   const stepBy = (steps: number): void => onChange(legal(value + steps * step));
 
   return (
@@ -114,7 +120,8 @@ export const Slider = ({
         live={shown}
         decimal={step < 1}
         disabled={disabled}
-        onChange={(typed) => onChange(legal(typed))}
+        onType={(typed) => asTyped && typed >= min && take(typed)}
+        onChange={take}
       />
       <Label kind="caption" tone="muted">
         {unit}
@@ -124,7 +131,7 @@ export const Slider = ({
 };
 
 const styles = StyleSheet.create({
-  name: { minWidth: 64, maxWidth: '35%' },
+  name: { minWidth: 64 },
   track: { flex: 1 },
   disabled: { opacity: 0.38 },
 });

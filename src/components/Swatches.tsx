@@ -57,11 +57,11 @@ export const Swatches = ({
             chosen && { borderColor: palette.accent },
           ]}
         >
-          {(colour) => (
+          {({ value: hex }) => (
             <View
               style={[
                 styles.swatch,
-                { backgroundColor: colour.value, borderColor: palette.muted },
+                { backgroundColor: hex, borderColor: palette.muted },
               ]}
             />
           )}

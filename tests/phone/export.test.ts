@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
-import { act } from 'expo-router/testing-library';
+import { act, fireEvent } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { projectStore } from '@/device/projectStore';
 import { storeImage } from '@/imaging/storeImage';
 import { createProject } from '@/project/createProject';
@@ -120,4 +121,17 @@ test('a full disk gives "Not enough space" and keeps the project', async () => {
     .finally(() => write.mockRestore());
   expect(phone.photos).toEqual([]);
   expect(await projectStore.get(project.id)).toEqual(project);
+});
+
+test('uses a number that is still being typed, and has a screen reader say the outcome', async () => {
+  await openExport();
+  await choose('JPEG');
+  await saveWith('Save to Photos');
+  fireEvent.changeText(screen.getByLabelText('Quality in %'), '50');
+  await saveWith('Save to Photos');
+  const [fine, rough] = phone.photos.map(({ buffer }) => buffer.length);
+  expect(rough).toBeLessThan(0.8 * fine);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Saved to Photos',
+  );
 });

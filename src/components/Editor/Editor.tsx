@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectionAtom } from '@/atoms/editor';
+import { AwayWhileTyping } from '@/components/AwayWhileTyping';
 import { Dock } from '@/components/Dock';
 import { EditorNotices } from '@/components/Editor/EditorNotices';
 import type { Tab } from '@/components/Editor/EditorTabs';
@@ -92,7 +93,11 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
         )}
       </Measured>
       <Dock>
-        {!marking && <ItemStrip items={project.items} onAdd={adding.add} />}
+        {!marking && (
+          <AwayWhileTyping>
+            <ItemStrip items={project.items} onAdd={adding.add} />
+          </AwayWhileTyping>
+        )}
         {item && (
           <ItemPanel
             item={item}

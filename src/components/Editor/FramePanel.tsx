@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Panel } from '@/components/Editor/Panel';
-import type { Choice } from '@/components/Pills';
 import { Pills } from '@/components/Pills';
+import type { Choice } from '@/components/RadioGroup';
 import { useEdits } from '@/hooks/useEdits';
 import { setLook } from '@/project/edits/arrange';
 import type { Project } from '@/project/schema';

@@ -9,11 +9,13 @@ import { Panel } from '@/components/Editor/Panel';
 import { Label } from '@/components/Label';
 import { LiveText } from '@/components/LiveText';
 import { NumberField } from '@/components/NumberField';
-import type { Choice } from '@/components/Pills';
 import { Pills } from '@/components/Pills';
+import type { Choice } from '@/components/RadioGroup';
 import { ToolButton } from '@/components/ToolButton';
+import { TEXT_GROWTH } from '@/constants';
 import { formatSize } from '@/helpers/formatSize';
 import { useEdits } from '@/hooks/useEdits';
+import { TextGrowth } from '@/hooks/useTextScale';
 import { moveItem, removeItem } from '@/project/edits/arrange';
 import {
   rotateItem,
@@ -70,36 +72,40 @@ export const ItemPanel = ({
         </Box>
         <DoneButton />
       </Box>
-      <Box row style={styles.detail}>
-        {tool === 'trim' ? (
-          <>
-            {SIDES.map(({ label, value: side }) => (
-              <Box key={side} fill style={styles.side}>
-                <Label kind="caption" tone="muted">
-                  {label}
-                </Label>
-                <NumberField
-                  label={`Trim ${side} in px`}
-                  value={trim[side]}
-                  live={mapLive(live, (draft) => draft.trim[side])}
-                  onChange={(pixels) => apply(trimItem(id, { [side]: pixels }))}
-                />
-              </Box>
-            ))}
-            <ToolButton
-              label="Use on all"
-              icon="copy-outline"
-              disabled={count < 2}
-              onPress={() => apply(trimAll(trim))}
-            />
-          </>
-        ) : (
-          <Label kind="caption" tone="muted" centred style={styles.hint}>
-            <LiveText value={cropSize(item)} live={mapLive(live, cropSize)} />.
-            Drag a corner or an edge.
-          </Label>
-        )}
-      </Box>
+      <TextGrowth value={TEXT_GROWTH.bar}>
+        <Box row style={styles.detail}>
+          {tool === 'trim' ? (
+            <>
+              {SIDES.map(({ label, value: side }) => (
+                <Box key={side} fill style={styles.side}>
+                  <Label kind="caption" tone="muted">
+                    {label}
+                  </Label>
+                  <NumberField
+                    label={`Trim ${side} in px`}
+                    value={trim[side]}
+                    live={mapLive(live, (draft) => draft.trim[side])}
+                    onChange={(pixels) =>
+                      apply(trimItem(id, { [side]: pixels }))
+                    }
+                  />
+                </Box>
+              ))}
+              <ToolButton
+                label="Use on all"
+                icon="copy-outline"
+                disabled={count < 2}
+                onPress={() => apply(trimAll(trim))}
+              />
+            </>
+          ) : (
+            <Label kind="caption" tone="muted" centred style={styles.hint}>
+              <LiveText value={cropSize(item)} live={mapLive(live, cropSize)} />
+              . Drag a corner or an edge.
+            </Label>
+          )}
+        </Box>
+      </TextGrowth>
       <Box row>
         <ToolButton
           label="Rotate"

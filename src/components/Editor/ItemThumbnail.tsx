@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { openProjectAtom, selectionAtom } from '@/atoms/editor';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { RADIUS, SPACE } from '@/constants';
+import { RADIUS, SPACE, TEXT_GROWTH } from '@/constants';
 import { boundsOf, mapRect } from '@/helpers/geometry';
 import { roundOut } from '@/helpers/roundRect';
 import { usePalette } from '@/hooks/usePalette';
@@ -94,7 +94,7 @@ export const ItemThumbnail = ({
       <Label
         kind="caption"
         tone={selected ? 'onAccent' : 'text'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={TEXT_GROWTH.bar}
         style={[
           styles.number,
           { backgroundColor: selected ? palette.accent : palette.raised },

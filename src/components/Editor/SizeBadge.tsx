@@ -4,7 +4,7 @@ import { draftLayoutAtom } from '@/atoms/editor';
 import { mapLive } from '@/atoms/live';
 import { Label } from '@/components/Label';
 import { LiveText } from '@/components/LiveText';
-import { RADIUS, SPACE } from '@/constants';
+import { RADIUS, SPACE, TEXT_GROWTH } from '@/constants';
 import { formatSize } from '@/helpers/formatSize';
 import type { Size } from '@/helpers/geometry';
 import { usePalette } from '@/hooks/usePalette';
@@ -16,6 +16,7 @@ export const SizeBadge = ({ size }: { size: Size }): ReactElement => {
   return (
     <Label
       kind="caption"
+      maxFontSizeMultiplier={TEXT_GROWTH.bar}
       testID="canvas-size"
       style={[
         styles.badge,

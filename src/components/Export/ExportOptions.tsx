@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Box } from '@/components/Box';
 import { FormatPills } from '@/components/FormatPills';
 import { OptionGroup } from '@/components/OptionGroup';
-import type { Choice } from '@/components/Pills';
 import { Pills } from '@/components/Pills';
+import type { Choice } from '@/components/RadioGroup';
 import { Slider } from '@/components/Slider';
 import { LIMITS } from '@/constants';
 import { formatScale } from '@/helpers/formatScale';
@@ -41,6 +41,7 @@ export const ExportOptions = ({
       />
       {FORMATS[format].lossy && (
         <Slider
+          asTyped
           label="Quality"
           unit="%"
           value={quality}

@@ -38,6 +38,7 @@ export const ModePanel = ({
       )}
       {mode === 'every' && (
         <Slider
+          asTyped
           label="Interval"
           unit="s"
           value={interval}

@@ -40,6 +40,7 @@ export const SettingsScreen = (): ReactElement => {
           onChange={(defaultFormat) => change({ defaultFormat })}
         />
         <Slider
+          asTyped
           label="Quality"
           unit="%"
           min={LIMITS.minQuality}
@@ -53,6 +54,7 @@ export const SettingsScreen = (): ReactElement => {
         hint="The gap between images. Any gap turns seam overlap off."
       >
         <Slider
+          asTyped
           label="Spacing"
           max={LIMITS.spacing}
           value={settings.defaultSpacing}

@@ -8,7 +8,7 @@ import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { LiveText } from '@/components/LiveText';
-import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants';
+import { RADIUS, SPACE, TOUCH_SIZE, TEXT_GROWTH } from '@/constants';
 import { tick } from '@/device/haptics';
 import { useDrag } from '@/hooks/useDrag';
 import { useLive } from '@/hooks/useLive';
@@ -105,7 +105,7 @@ export const Guide = ({
               kind="caption"
               tone="onAccent"
               selectable={false}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={TEXT_GROWTH.bar}
             >
               <LiveText value={String(cut)} live={mapLive(held, String)} />
             </Label>

@@ -43,6 +43,7 @@ export const SplitOptions = ({
         onChange={(chosen) => onChange({ mode: chosen })}
       />
       <Slider
+        asTyped
         key={mode}
         {...slider}
         value={rule[mode]}

@@ -46,50 +46,53 @@ export const AnnotatePanel = ({
   const setSize = (size: number): void => pens.change({ strokeWidth: size });
 
   return (
-    <Panel>
-      {mark ? (
-        <SelectedMark mark={mark}>
-          {type === 'text' && (
-            <IconButton
-              label="Edit text"
-              icon="create-outline"
-              onPress={() => setEditing(true)}
+    <>
+      <Panel>
+        {mark ? (
+          <SelectedMark mark={mark}>
+            {type === 'text' && (
+              <IconButton
+                label="Edit text"
+                icon="create-outline"
+                onPress={() => setEditing(true)}
+              />
+            )}
+          </SelectedMark>
+        ) : (
+          <>
+            <Label kind="caption" tone="muted" centred>
+              {type === 'text'
+                ? 'Tap the image to add text.'
+                : 'One finger draws.'}{' '}
+              Two scroll and zoom.
+            </Label>
+            <PenRow
+              value={type}
+              onChange={(chosen) => pens.change({ type: chosen })}
             />
-          )}
-        </SelectedMark>
-      ) : (
-        <>
-          <Label kind="caption" tone="muted" centred>
-            {type === 'text'
-              ? 'Tap the image to add text.'
-              : 'One finger draws.'}{' '}
-            Two scroll and zoom.
-          </Label>
-          <PenRow
-            value={type}
-            onChange={(chosen) => pens.change({ type: chosen })}
-          />
-        </>
-      )}
-      <Slider
-        label={label}
-        value={Math.round(strokeWidth)}
-        min={min}
-        max={Math.max(max * pens.factor, Math.round(strokeWidth))}
-        disabled={type === 'highlight'}
-        {...(mark
-          ? sliding((size) => resized(mark, size))
-          : { onChange: setSize })}
-      />
-      <Swatches
-        label="Colour"
-        value={color}
-        onChange={(chosen) =>
-          mark
-            ? apply(restyleMark(mark.id, { color: chosen }))
-            : pens.change({ color: chosen })
-        }
-      />
+          </>
+        )}
+        <Slider
+          label={label}
+          value={Math.round(strokeWidth)}
+          min={min}
+          max={Math.max(max * pens.factor, Math.round(strokeWidth))}
+          disabled={type === 'highlight'}
+          {...(mark
+            ? sliding((size) => resized(mark, size))
+            : { onChange: setSize })}
+        />
+        <Swatches
+          label="Colour"
+          value={color}
+          onChange={(chosen) =>
+            mark
+              ? apply(restyleMark(mark.id, { color: chosen }))
+              : pens.change({ color: chosen })
+          }
+        />
+      </Panel>
+      {/* Outside the panel, which would take the sheet's first tap to close the keyboard. */}
       {editing && mark && (
         <TextSheet
           text={mark.text ?? ''}
@@ -100,6 +103,6 @@ export const AnnotatePanel = ({
           }}
         />
       )}
-    </Panel>
+    </>
   );
 };

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
 import { MARK_TYPES } from '@/components/Editor/marks/markTypes';
 import { Icon } from '@/components/Icon';
-import { Tappable } from '@/components/Tappable';
+import { RadioGroup } from '@/components/RadioGroup';
 import { RADIUS } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 import type { Annotation } from '@/project/schema';
@@ -16,6 +15,10 @@ const PENS = [
   'circle',
   'highlight',
 ] as const;
+const CHOICES = PENS.map((value) => ({
+  value,
+  label: MARK_TYPES[value].label,
+}));
 
 export const PenRow = ({
   value,
@@ -26,29 +29,23 @@ export const PenRow = ({
 }): ReactElement => {
   const palette = usePalette();
   return (
-    <Box row role="radiogroup" aria-label="Tool">
-      {PENS.map((type) => (
-        <Tappable
-          key={type}
-          role="radio"
-          aria-label={MARK_TYPES[type].label}
-          aria-checked={type === value}
-          onPress={() => onChange(type)}
-          style={[
-            styles.pen,
-            type === value && {
-              borderColor: palette.accent,
-              backgroundColor: palette.accentWash,
-            },
-          ]}
-        >
-          <Icon
-            name={MARK_TYPES[type].icon}
-            tone={type === value ? 'accent' : 'text'}
-          />
-        </Tappable>
-      ))}
-    </Box>
+    <RadioGroup
+      label="Tool"
+      choices={CHOICES}
+      value={value}
+      onChange={onChange}
+      choiceStyle={(chosen) => [
+        styles.pen,
+        chosen && {
+          borderColor: palette.accent,
+          backgroundColor: palette.accentWash,
+        },
+      ]}
+    >
+      {({ value: type }, chosen) => (
+        <Icon name={MARK_TYPES[type].icon} tone={chosen ? 'accent' : 'text'} />
+      )}
+    </RadioGroup>
   );
 };
 
