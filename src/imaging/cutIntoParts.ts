@@ -1,37 +1,19 @@
 import { clamp } from '@/helpers/clamp';
-import type { Axis, Rect } from '@/helpers/geometry';
-import { breadthOf, lengthOf, onAxis } from '@/helpers/geometry';
+import type { Rect } from '@/helpers/geometry';
+import { lengthOf, onAxis } from '@/helpers/geometry';
 import type { Job } from '@/helpers/job';
 import { stageOf } from '@/helpers/job';
 import { sliceOf } from '@/helpers/sliceOf';
+import { inkByRow } from '@/imaging/inkByRow';
 import { renderRegions } from '@/imaging/renderRegions';
 import type { Scene } from '@/imaging/scaleScene';
 import { squeeze } from '@/imaging/squeeze';
-import type { Pixels } from '@/stitch/types';
 
 /** How far a cut may move to find a blank row. */
 const REACH = 400;
 /** The rows on each side of a cut that should be blank too. */
 const CLEARANCE = 6;
 const COLUMNS = 128;
-/** Differences up to this are compression noise. */
-const NOISE = 3;
-
-/** How much each row differs from the one before it and along itself. */
-const inkByRow = (pixels: Pixels, axis: Axis): number[] => {
-  const { rgba, width } = pixels;
-  const [across, down] = axis === 'vertical' ? [4, 4 * width] : [4 * width, 4];
-  const change = (a: number, b: number): number =>
-    Math.max(0, Math.abs(rgba[a + 1] - rgba[b + 1]) - NOISE);
-  return Array.from({ length: lengthOf(pixels, axis) }, (_, row) => {
-    let ink = 0;
-    for (let column = 1; column < breadthOf(pixels, axis); column++) {
-      const at = row * down + column * across;
-      ink += change(at, at - across) + (row > 0 ? change(at, at - down) : 0);
-    }
-    return ink;
-  });
-};
 
 /** The place from `first` to `last` with the least ink around it, and of those the nearest to `aim`. */
 const quietestCut = async (

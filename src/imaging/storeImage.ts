@@ -21,13 +21,13 @@ interface Checked {
   cleaned: Uint8Array;
 }
 
-const check = (bytes: Uint8Array): Checked => {
+const check = async (bytes: Uint8Array): Promise<Checked> => {
   const header = readHeader(bytes);
   if (header.width * header.height > LIMITS.inputPixels)
     throw new Error(
       `${formatSize(header)} is over the limit of ${LIMITS.inputPixels / 1e6} megapixels.`,
     );
-  const cleaned = header.cleaned();
+  const cleaned = await header.cleaned();
   if (!cleaned) throw new Error(DAMAGED);
   return { header, cleaned };
 };
@@ -75,12 +75,12 @@ const storeCopies = async (asset: Asset, bytes: Uint8Array): Promise<void> => {
     'The image is damaged, or too big for this device.',
   );
   for (const [index, result] of results.entries())
-    await writeStored(copies[index].assetPath, check(result).cleaned);
+    await writeStored(copies[index].assetPath, (await check(result)).cleaned);
 };
 
 /** Checks an image, and gives it without its location. It is encoded again only if Skia can't read it. */
 export const makeDrawable = async (bytes: Uint8Array): Promise<Checked> => {
-  const given = check(bytes);
+  const given = await check(bytes);
   return given.header.drawable
     ? given
     : check(await convert(bytes, given.header));
@@ -111,6 +111,6 @@ export const storeImage = async (bytes: Uint8Array): Promise<Asset> => {
 
 /** The same for a video's frame. It is upright and freshly encoded, so nothing need decode it yet. */
 export const storeFrame = async (bytes: Uint8Array): Promise<Asset> => {
-  const checked = check(bytes);
+  const checked = await check(bytes);
   return store(checked, checked.header);
 };

@@ -78,7 +78,7 @@ const audit = async () => {
   ]);
   expect(new Set(await listStored())).toEqual(new Set(needed));
   for (const path of needed)
-    expect(readHeader(await readStored(path)).cleaned()).not.toBeNull();
+    expect(await readHeader(await readStored(path)).cleaned()).not.toBeNull();
   expect(cachedFiles()).toEqual([]);
   return projects
     .map(

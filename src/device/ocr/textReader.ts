@@ -1,10 +1,10 @@
-import { fromByteArray } from 'base64-js';
 import { Asset } from 'expo-asset';
 import { openFrame } from '@/device/ocr/readerFrame';
 import type { ReaderMessage, TextReader } from '@/device/ocr/types';
 import type { Job } from '@/helpers/job';
 import { Cancelled, stopIfCancelled } from '@/helpers/job';
 import { rethrowWriteError } from '@/helpers/NotEnoughSpace';
+import { toBase64 } from '@/helpers/toBase64';
 // eslint-disable-next-line no-restricted-imports -- assets are outside src, which is all that @/ reaches
 import page from '../../../assets/generated/reader.html';
 
@@ -42,9 +42,9 @@ export const openTextReader = async (opening: Job): Promise<TextReader> => {
   });
   return {
     read: async (image, job) => {
-      stopIfCancelled(job);
+      const text = await toBase64(image, job);
       const lines = answer(job);
-      frame.send(fromByteArray(image));
+      frame.send(text);
       return lines;
     },
     close: frame.close,

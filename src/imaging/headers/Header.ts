@@ -14,7 +14,7 @@ export interface Header extends Size {
   /** Only for WebP, which can be either. */
   lossless?: boolean;
   /** The same image without its location and other notes, or null if the file is cut short or garbled. */
-  cleaned: () => Uint8Array | null;
+  cleaned: () => Uint8Array | null | Promise<Uint8Array | null>;
   /** The picture's data, in parts that each end with their own CRC-32. */
   checksummed?: () => Uint8Array[];
   colours?: () => ColourTag | null;

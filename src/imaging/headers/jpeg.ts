@@ -63,8 +63,8 @@ export const readJpeg = (bytes: Uint8Array): Header => {
     width: viewOf(frame).getUint16(3),
     height: viewOf(frame).getUint16(1),
     drawable: true,
-    cleaned: () => {
-      const end = endOfPicture(bytes, scan, frame, segments);
+    cleaned: async () => {
+      const end = await endOfPicture(bytes, scan, frame, segments);
       if (end < 0) return null;
       const orientation = orientationOf(segments.find(isExif)?.data);
       return joinBytes([

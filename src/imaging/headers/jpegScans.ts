@@ -1,5 +1,6 @@
 // JPEG has no checksums, and decoders paint grey or noise past a fault without an error. Decoding
 // every code would take Hermes a second for each photo, so only what shows on the outside is checked.
+import { breathe, unattended } from '@/helpers/job';
 import { viewOf } from '@/imaging/headers/bytes';
 
 const MARKER = { huffman: 0xc4, end: 0xd9, scan: 0xda, interval: 0xdd };
@@ -9,6 +10,8 @@ const FIRST_RESTART = 0xd0;
 const AC_TABLE = 0x10;
 /** A failed copy or download leaves whole sectors of zeros, which are twice this long. */
 const HOLE_BYTES = 256;
+/** The most that is searched between two chances for the screen. */
+const STEP_BYTES = 4_000_000;
 
 interface Segment {
   marker: number;
@@ -63,10 +66,19 @@ const blocksOf = (frame: Uint8Array): number => {
 };
 
 /** Where a scan's data ends, or -1 if it never does or its restart markers are out of turn or too few. */
-const endOfData = (bytes: Uint8Array, start: number, least: number): number => {
+const endOfData = async (
+  bytes: Uint8Array,
+  start: number,
+  least: number,
+): Promise<number> => {
   let restarts = 0;
+  let steps = Math.floor(start / STEP_BYTES);
   let at = bytes.indexOf(0xff, start);
   for (; at >= 0; at = bytes.indexOf(0xff, at + 1)) {
+    if (at >= (steps + 1) * STEP_BYTES) {
+      steps++;
+      await breathe(unattended);
+    }
     const marker = bytes[at + 1];
     // A stuffed zero, or padding.
     if (marker === 0 || marker === 0xff) continue;
@@ -80,12 +92,12 @@ const endOfData = (bytes: Uint8Array, start: number, least: number): number => {
  * Where the picture ends, or -1 if it is cut short or garbled. A motion photo's video, with its
  * location, comes after. `before` are the segments up to the first scan, which is at `start`.
  */
-export const endOfPicture = (
+export const endOfPicture = async (
   bytes: Uint8Array,
   start: number,
   frame: Uint8Array,
   before: Segment[],
-): number => {
+): Promise<number> => {
   const coding: Coding = { interval: 0, zeroSymbols: new Map() };
   before.forEach((segment) => note(coding, segment));
   for (let at = start; at >= 0 && at < bytes.length;) {
@@ -98,7 +110,7 @@ export const endOfPicture = (
     const isScan = marker === MARKER.scan;
     const restarts =
       isScan && coding.interval > 0 ? blocksOf(frame) / coding.interval - 1 : 0;
-    at = endOfData(bytes, next, restarts);
+    at = await endOfData(bytes, next, restarts);
     if (
       isScan &&
       !mayHoldZeros(coding, data) &&

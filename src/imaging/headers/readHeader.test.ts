@@ -34,41 +34,45 @@ test.each(Object.keys(FILES))(
   'a sound %s file passes, whatever follows it',
   async (name) => {
     const file = FILES[name];
-    const kept = cleaned(file, Buffer.alloc(600), photo);
+    const kept = await cleaned(file, Buffer.alloc(600), photo);
     expect(kept.length).toBeLessThanOrEqual(file.length);
     expect((await pixelsOf(kept)).equals(await pixelsOf(file))).toBe(true);
   },
 );
 
-test('a GIF passes without its trailer', () => {
-  expect(FILES.gif.equals(cleaned(FILES.gif.subarray(0, -1)))).toBe(true);
+test('a GIF passes without its trailer', async () => {
+  expect(FILES.gif.equals(await cleaned(FILES.gif.subarray(0, -1)))).toBe(true);
 });
 
 test.each(['baseline', 'optimised', 'progressive', 'withRestarts', 'gif'])(
   'a %s file with a sector of zeros is refused',
-  (name) => {
+  async (name) => {
     const at = Math.floor(FILES[name].length * 0.2);
-    expect(cleaned(Buffer.from(FILES[name]).fill(0, at, at + 512))).toBeNull();
+    expect(
+      await cleaned(Buffer.from(FILES[name]).fill(0, at, at + 512)),
+    ).toBeNull();
   },
 );
 
 test.each(['withRestarts', 'gif'])(
   'a %s file that lacks its middle, but ends well, is refused',
-  (name) => {
+  async (name) => {
     const file = FILES[name];
     const third = Math.floor(file.length / 3);
-    expect(cleaned(file.subarray(0, third), file.subarray(-third))).toBeNull();
+    expect(
+      await cleaned(file.subarray(0, third), file.subarray(-third)),
+    ).toBeNull();
   },
 );
 
-test('a JPEG that was cut short and then closed is refused', () => {
+test('a JPEG that was cut short and then closed is refused', async () => {
   expect(
-    cleaned(withRestarts.subarray(0, -9000), withRestarts.subarray(-2)),
+    await cleaned(withRestarts.subarray(0, -9000), withRestarts.subarray(-2)),
   ).toBeNull();
 });
 
-test('a WebP that was cut short and then given a new length is refused', () => {
+test('a WebP that was cut short and then given a new length is refused', async () => {
   const cut = Buffer.from(FILES.webp.subarray(0, -500));
   cut.writeUInt32LE(cut.length - 8, 4);
-  expect(cleaned(cut)).toBeNull();
+  expect(await cleaned(cut)).toBeNull();
 });

@@ -1,4 +1,7 @@
 import type { AlbumItem } from '@/device/album/Album';
+import type { Job } from '@/helpers/job';
+import { unattended } from '@/helpers/job';
+import { paceOf } from '@/toolbox/cleanup/pace';
 
 /** Names an item as it is now, so that an edit outdates all that was known of it. */
 export const versionOf = ({ id, modified, bytes }: AlbumItem): string =>
@@ -9,10 +12,12 @@ export class Memo {
   private readonly earlier = new Map<string, string>();
   private readonly used = new Map<string, string>();
 
-  constructor(saved: string) {
+  async load(saved: string, job: Job): Promise<void> {
+    const pace = paceOf(job);
     // What follows the last line break was cut short.
-    for (const line of saved.split('\n').slice(0, -1)) {
-      const [key, value] = line.split('\t');
+    for (let at = 0, end; (end = saved.indexOf('\n', at)) >= 0; at = end + 1) {
+      await pace();
+      const [key, value] = saved.slice(at, end).split('\t');
       this.earlier.set(key, value);
     }
   }
@@ -24,10 +29,17 @@ export class Memo {
   }
 
   /** A finished scan has used all that is still true, so the rest is dropped. */
-  toText(finished: boolean): string {
-    const kept = finished
-      ? this.used
-      : new Map([...this.earlier, ...this.used]);
-    return Array.from(kept, ([key, value]) => `${key}\t${value}\n`).join('');
+  async toText(finished: boolean): Promise<string> {
+    // It is saved after a cancellation too.
+    const pace = paceOf(unattended);
+    const lines: string[] = [];
+    for (const kept of finished ? [this.used] : [this.earlier, this.used]) {
+      for (const [key, value] of kept) {
+        await pace();
+        if (kept === this.used || !this.used.has(key))
+          lines.push(`${key}\t${value}\n`);
+      }
+    }
+    return lines.join('');
   }
 }

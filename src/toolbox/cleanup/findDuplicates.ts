@@ -30,16 +30,19 @@ const hashWhole: Hasher = async (album, item, pace) => {
 };
 
 /** The items that share a key with another. One without a key matches nothing. */
-const collisions = (
+const collisions = async (
   items: AlbumItem[],
-  keys: (string | undefined)[],
-): AlbumItem[][] => {
+  keyOf: (item: AlbumItem) => Promise<string | undefined> | string,
+  pace: Pace,
+): Promise<AlbumItem[][]> => {
   const byKey = new Map<string | undefined, AlbumItem[]>();
-  items.forEach((item, at) => {
-    const group = byKey.get(keys[at]) ?? [];
+  for (const item of items) {
+    await pace();
+    const key = await keyOf(item);
+    const group = byKey.get(key) ?? [];
     group.push(item);
-    byKey.set(keys[at], group);
-  });
+    byKey.set(key, group);
+  }
   byKey.delete(undefined);
   return [...byKey.values()].filter((group) => group.length > 1);
 };
@@ -54,17 +57,13 @@ const splitBy = async (
   const total = groups.flat().length;
   const split: AlbumItem[][] = [];
   let done = 0;
-  for (const group of groups) {
-    const hashes: (string | undefined)[] = [];
-    for (const item of group) {
-      job.onProgress(done++ / total);
-      await pace();
-      const key = `${step} ${versionOf(item)}`;
-      const hash = (): Promise<string> => hasher(album, item, pace);
-      hashes.push(await attempt(item.id, () => memo.get(key, hash)));
-    }
-    split.push(...collisions(group, hashes));
-  }
+  const hashOf = (item: AlbumItem): Promise<string | undefined> => {
+    job.onProgress(done++ / total);
+    const hash = (): Promise<string> => hasher(album, item, pace);
+    return attempt(item.id, () => memo.get(`${step} ${versionOf(item)}`, hash));
+  };
+  for (const group of groups)
+    split.push(...(await collisions(group, hashOf, pace)));
   return split;
 };
 
@@ -74,8 +73,11 @@ export const findDuplicates: Finder = async (items, search) => {
     ...search,
     job: stageOf(search.job, from, to),
   });
-  const sizes = items.map(({ bytes, variant }) => `${bytes} ${variant}`);
-  const sameSize = collisions(items, sizes);
+  const sameSize = await collisions(
+    items,
+    ({ bytes, variant }) => `${bytes} ${variant}`,
+    paceOf(search.job),
+  );
   const likely = await splitBy('middle', hashSample, sameSize, stage(0, 0.1));
   return splitBy('parts', hashWhole, likely, stage(0.1, 1));
 };

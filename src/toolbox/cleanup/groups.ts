@@ -6,6 +6,21 @@ export type Chosen = ReadonlySet<string>;
 export const bytesOf = (items: AlbumItem[]): number =>
   items.reduce((sum, { bytes }) => sum + bytes, 0);
 
+/** Sorts plain numbers that hold the size and the place, since Hermes is slow to call a comparator. */
+export const largestFirst = <Entry>(
+  entries: Entry[],
+  sizeOf: (entry: Entry) => number,
+): Entry[] => {
+  const count = entries.length;
+  const most = Math.floor(Number.MAX_SAFE_INTEGER / count) - 1;
+  const keys = new Float64Array(count);
+  entries.forEach((entry, at) => {
+    keys[at] = Math.max(0, most - sizeOf(entry)) * count + at;
+  });
+  keys.sort();
+  return entries.map((_, at) => entries[keys[at] % count]);
+};
+
 export const chosenIn = ({ groups }: Scan, chosen: Chosen): AlbumItem[] =>
   groups.flat().filter(({ id }) => chosen.has(id));
 

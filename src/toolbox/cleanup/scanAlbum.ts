@@ -1,10 +1,10 @@
 import type { Album, AlbumEntry, AlbumItem } from '@/device/album/Album';
 import type { Job } from '@/helpers/job';
-import { stageOf, stopIfCancelled } from '@/helpers/job';
+import { breathe, stageOf, stopIfCancelled } from '@/helpers/job';
 import { NotEnoughSpace } from '@/helpers/NotEnoughSpace';
 import { findDuplicates } from '@/toolbox/cleanup/findDuplicates';
 import { findLookAlikes } from '@/toolbox/cleanup/findLookAlikes';
-import { bytesOf } from '@/toolbox/cleanup/groups';
+import { bytesOf, largestFirst } from '@/toolbox/cleanup/groups';
 import { Memo } from '@/toolbox/cleanup/Memo';
 import { paceOf } from '@/toolbox/cleanup/pace';
 import type { Finder, Search } from '@/toolbox/cleanup/Search';
@@ -54,8 +54,10 @@ const locateAll = async (
       if (file === null) inCloud++;
     }
   }
-  const largestFirst = [...items.values()].sort((a, b) => b.bytes - a.bytes);
-  return { items: largestFirst, inCloud };
+  await breathe(job);
+  const sorted = largestFirst([...items.values()], ({ bytes }) => bytes);
+  await breathe(job);
+  return { items: sorted, inCloud };
 };
 
 /** What it works out is kept for the next scan, even if this one is cancelled. */
@@ -66,7 +68,8 @@ export const scanAlbum = async (
 ): Promise<Scan> => {
   const { find, videos, locating } = SCANS[kind];
   const memoName = `${kind}-1.txt`;
-  const memo = new Memo(await album.recall(memoName));
+  const memo = new Memo();
+  await memo.load(await album.recall(memoName), job);
   const unreadable = new Set<string>();
   const stage = (from: number, to: number): Search => ({
     album,
@@ -89,14 +92,14 @@ export const scanAlbum = async (
     groups = await find(items, stage(locating, 1));
   } finally {
     try {
-      album.keep(memoName, memo.toText(groups !== undefined));
+      album.keep(memoName, await memo.toText(groups !== undefined));
     } catch {
       // A full phone is the one that most needs the result.
     }
   }
   return {
     kind,
-    groups: groups.sort((a, b) => bytesOf(b) - bytesOf(a)),
+    groups: largestFirst(groups, bytesOf),
     checked: entries.length - inCloud - unreadable.size,
     inCloud,
     unreadable: unreadable.size,
