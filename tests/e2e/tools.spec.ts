@@ -178,6 +178,25 @@ test('Convert turns photos upright, drops their location, and names a bad file',
   }
 });
 
+test('an image wider than any canvas is read to its end', async ({ page }) => {
+  const buffer = await sharp(Uint8Array.from([...RED, ...GREEN, ...BLUE]), {
+    raw: { width: 3, height: 1, channels: 3 },
+  })
+    .resize(80_000, 40, { fit: 'fill', kernel: 'nearest' })
+    .png()
+    .toBuffer();
+  const wide = { name: 'wide.png', mimeType: 'image/png', buffer };
+  await open(page, 'Convert', 'Choose photos', [wide]);
+  await choose(page, 'PNG');
+  await button(page, 'Convert').last().click();
+  const [copy] = await download(page, 'Save to Photos');
+  expect([0, 10_000, 19_999].map((x) => colourAt(copy, x, 9))).toEqual([
+    RED,
+    GREEN,
+    BLUE,
+  ]);
+});
+
 test('Compress saves only the copies that are smaller', async ({ page }) => {
   const files = [await turnedPhoto(), await tinyImage(), await clearSticker()];
   await open(page, 'Compress', 'Choose photos', files);
