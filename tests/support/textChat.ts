@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 const ROBOTO =
   'node_modules/@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf';
@@ -51,7 +51,9 @@ export const makeTextChat = async ({
 }) => {
   const [page, caption, ...sides] = THEMES[theme];
   const unit = Math.round(width / 27);
-  const [lines, layers, bubbles] = [[], [], []];
+  const lines: string[] = [];
+  const layers: OverlayOptions[] = [];
+  const bubbles: string[] = [];
   let next = 0;
   for (let index = 0, y = unit; y < height - 9 * unit; index++) {
     const title = `Message ${100 + index}`;
