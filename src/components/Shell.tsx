@@ -11,6 +11,7 @@ import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { FullMessage } from '@/components/FullMessage';
 import { FONT, TYPE_SIZE } from '@/constants';
@@ -38,6 +39,7 @@ const Crashed = ({
 /** What surrounds every screen: fonts, gestures, the error boundary and the navigation stack. */
 export const Shell = (): ReactElement | null => {
   const palette = usePalette();
+  const { left, right } = useSafeAreaInsets();
   const launched = useLaunch();
   const [fontsReady, fontError] = useFonts({
     [FONT.heading]: Signika_600SemiBold,
@@ -65,7 +67,12 @@ export const Shell = (): ReactElement | null => {
               fontFamily: FONT.heading,
               fontSize: TYPE_SIZE.title,
             },
-            contentStyle: { backgroundColor: palette.ground },
+            // In landscape the notch is at one side.
+            contentStyle: {
+              backgroundColor: palette.ground,
+              paddingLeft: left,
+              paddingRight: right,
+            },
           }}
         />
       </ErrorBoundary>

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
 import { listStored, removeStored, writeStored } from '@/device/files';
 import { projectStore } from '@/device/projectStore';
 import { saveProject } from '@/imaging/saveProject';
@@ -10,6 +9,7 @@ import { createProject } from '@/project/createProject';
 import { plainClip } from '../support/recordedClip';
 import { makePlain } from '../support/screenshots';
 import {
+  backButton,
   cachedFiles,
   launch,
   layOutEditor,
@@ -173,15 +173,7 @@ test.each([
 
 if (process.env.EXPO_OS === 'android')
   test('the back button leaves the selected image, then the Editor', async () => {
-    const handlers = [];
-    jest
-      .spyOn(BackHandler, 'addEventListener')
-      .mockImplementation((_, handler) => {
-        handlers.unshift(handler);
-        return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
-      });
-    const pressBack = () =>
-      act(async () => [...handlers].some((handler) => handler()));
+    const pressBack = backButton();
     await launch(`/project/${(await stored()).id}`);
     await layOutEditor();
     await press('Image 1');

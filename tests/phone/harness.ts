@@ -2,11 +2,13 @@ import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 import {
+  act,
   fireEvent,
   renderRouter,
   screen,
   waitFor,
 } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 import { decode } from '../support/screenshots';
 import { phone } from './doubles/phone';
 import type { LibraryFile } from './doubles/phone';
@@ -36,6 +38,18 @@ export const forceQuit = async () => {
 
 export const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
+
+/** Call it before `launch`. Returns a press of Android's back button. */
+export const backButton = () => {
+  const handlers = [];
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      handlers.unshift(handler);
+      return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+    });
+  return () => act(async () => [...handlers].some((handler) => handler()));
+};
 
 export const choose = (name: string) => press(name, 'radio');
 

@@ -11,6 +11,7 @@ import { setAppState } from './doubles/phone';
 import { shots } from './doubles/react-native-view-shot';
 import { webPage } from './doubles/react-native-webview';
 import {
+  backButton,
   cachedFiles,
   launch,
   press,
@@ -234,4 +235,23 @@ if (!ios)
     browse();
     act(() => router.replace('/'));
     await waitFor(() => expect(profile.exists).toBe(false));
+  });
+
+if (!ios)
+  test('the back button goes to the page before, then leaves', async () => {
+    const pressBack = backButton();
+    const arrive = (url, canGoBack) =>
+      webView().props.onNavigationStateChange({ url, canGoBack });
+    webPage.goBack = () => arrive('https://example.com/', false);
+    await launch();
+    await press(/New from web page/);
+    await load('example.com');
+    await act(async () => arrive('https://example.com/next', true));
+
+    await pressBack();
+    expect(screen.getByLabelText('Web address')).toHaveDisplayValue(
+      'https://example.com/',
+    );
+    await pressBack();
+    await screen.findByRole('button', { name: 'New from photos' });
   });

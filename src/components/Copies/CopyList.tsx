@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { beforeAndAfter, CopyRow } from '@/components/Copies/CopyRow';
 import { Label } from '@/components/Label';
 import { countOf } from '@/helpers/countOf';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Batch } from '@/hooks/useBatch';
 import type { Copy, Original } from '@/toolbox/makeCopies';
 import { madeOf } from '@/toolbox/makeCopies';
@@ -27,28 +28,32 @@ export const CopyList = ({
   originals: Original[];
   batch: Batch;
   busy: boolean;
-}): ReactElement => (
-  <Box gap="sm">
-    <Box row gap="sm">
-      <Box fill>
-        <Label kind="strong">
-          {countOf(originals.length, media === 'videos' ? 'video' : 'photo')}
-        </Label>
-        {copies && (
-          <Label kind="caption" role="status">
-            {summaryOf(originals, copies)}
+}): ReactElement => {
+  const summary = copies && summaryOf(originals, copies);
+  useAnnouncement(summary);
+  return (
+    <Box gap="sm">
+      <Box row gap="sm">
+        <Box fill>
+          <Label kind="strong">
+            {countOf(originals.length, media === 'videos' ? 'video' : 'photo')}
           </Label>
-        )}
+          {summary && (
+            <Label kind="caption" role="status">
+              {summary}
+            </Label>
+          )}
+        </Box>
+        <Button label="Start over" disabled={busy} onPress={clear} />
       </Box>
-      <Button label="Start over" disabled={busy} onPress={clear} />
+      {originals.map((original, index) => (
+        <CopyRow
+          key={original.uri}
+          original={original}
+          copy={copies?.[index]}
+          media={media}
+        />
+      ))}
     </Box>
-    {originals.map((original, index) => (
-      <CopyRow
-        key={original.uri}
-        original={original}
-        copy={copies?.[index]}
-        media={media}
-      />
-    ))}
-  </Box>
-);
+  );
+};

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectionAtom } from '@/atoms/editor';
 import { AwayWhileTyping } from '@/components/AwayWhileTyping';
-import { Dock } from '@/components/Dock';
 import { EditorNotices } from '@/components/Editor/EditorNotices';
 import type { Tab } from '@/components/Editor/EditorTabs';
 import { EditorTabs } from '@/components/Editor/EditorTabs';
@@ -15,8 +14,8 @@ import { ItemStrip } from '@/components/Editor/ItemStrip';
 import { ProjectStage } from '@/components/Editor/ProjectStage';
 import { SeamPanel } from '@/components/Editor/SeamPanel';
 import { SizeBadge } from '@/components/Editor/SizeBadge';
-import { KeyboardRoom } from '@/components/KeyboardRoom';
 import { Measured } from '@/components/Measured';
+import { Workspace } from '@/components/Workspace';
 import { useAddToProject } from '@/hooks/useAddToProject';
 import { useLineUp } from '@/hooks/useLineUp';
 import { usePalette } from '@/hooks/usePalette';
@@ -55,75 +54,78 @@ export const Editor = ({ project }: { project: Project }): ReactElement => {
   const seamControl = useSeamControl(project, seam);
 
   return (
-    <KeyboardRoom>
-      <EditorNotices
-        project={project}
-        seam={seam}
-        lineUp={lineUp}
-        adding={adding}
-        previewError={tiles.error}
-      />
-      <Measured style={[styles.stage, { backgroundColor: palette.stage }]}>
-        {(window) => (
-          <>
-            {item ? (
-              <ItemStage
-                key={`${item.id} ${item.rotation}`}
-                item={item}
-                patches={patchesOf(project)}
-                tool={tool}
-                window={window}
-                tiles={tiles}
-              />
-            ) : (
-              <ProjectStage
-                key={project.layout}
-                project={project}
-                layout={layout}
-                seam={seam}
-                marking={marking ? { pen: pens.pen, mark } : null}
-                startAt={lastItemId}
-                control={seamControl}
-                window={window}
-                tiles={tiles}
-              />
-            )}
-            {!item && <SizeBadge size={layout} />}
-          </>
-        )}
-      </Measured>
-      <Dock>
-        {!marking && (
-          <AwayWhileTyping>
-            <ItemStrip items={project.items} onAdd={adding.add} />
-          </AwayWhileTyping>
-        )}
-        {item && (
-          <ItemPanel
-            item={item}
-            count={project.items.length}
-            tool={tool}
-            onTool={setTool}
-          />
-        )}
-        {seam !== null && (
-          <SeamPanel
+    <Workspace
+      stage={
+        <>
+          <EditorNotices
             project={project}
-            placed={layout.placed[seam]}
-            control={seamControl}
+            seam={seam}
+            lineUp={lineUp}
+            adding={adding}
+            previewError={tiles.error}
           />
-        )}
-        <EditorTabs
-          project={project}
-          hidden={item !== null || seam !== null}
-          tab={tab}
-          onTab={setTab}
-          mark={mark}
-          pens={pens}
-          onLineUp={lineUp.lineUp}
+          <Measured style={[styles.stage, { backgroundColor: palette.stage }]}>
+            {(window) => (
+              <>
+                {item ? (
+                  <ItemStage
+                    key={`${item.id} ${item.rotation}`}
+                    item={item}
+                    patches={patchesOf(project)}
+                    tool={tool}
+                    window={window}
+                    tiles={tiles}
+                  />
+                ) : (
+                  <ProjectStage
+                    key={project.layout}
+                    project={project}
+                    layout={layout}
+                    seam={seam}
+                    marking={marking ? { pen: pens.pen, mark } : null}
+                    startAt={lastItemId}
+                    control={seamControl}
+                    window={window}
+                    tiles={tiles}
+                  />
+                )}
+                {!item && <SizeBadge size={layout} />}
+              </>
+            )}
+          </Measured>
+        </>
+      }
+    >
+      {!marking && (
+        <AwayWhileTyping>
+          <ItemStrip items={project.items} onAdd={adding.add} />
+        </AwayWhileTyping>
+      )}
+      {item && (
+        <ItemPanel
+          item={item}
+          count={project.items.length}
+          tool={tool}
+          onTool={setTool}
         />
-      </Dock>
-    </KeyboardRoom>
+      )}
+      {seam !== null && (
+        <SeamPanel
+          project={project}
+          placed={layout.placed[seam]}
+          control={seamControl}
+        />
+      )}
+      <EditorTabs
+        project={project}
+        hidden={item !== null || seam !== null}
+        tab={tab}
+        onTab={setTab}
+        mark={mark}
+        pens={pens}
+        onLineUp={lineUp.lineUp}
+      />
+    </Workspace>
   );
 };
 

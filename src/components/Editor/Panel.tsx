@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants';
+import { useControlsHeight } from '@/hooks/useControlsHeight';
 
 /** The image keeps most of the screen; with large text or on a small phone, the controls scroll. */
 const MOST_OF_WINDOW = 0.38;
@@ -12,12 +13,12 @@ export const Panel = ({
   children: ReactNode;
   most?: number;
 }): ReactElement => {
-  const { height } = useWindowDimensions();
+  const maxHeight = useControlsHeight(most);
   return (
     <ScrollView
       // A tap first leaves the field, so that a typed number goes to what it was typed for.
       keyboardShouldPersistTaps="never"
-      style={{ maxHeight: height * most }}
+      style={{ maxHeight }}
       contentContainerStyle={styles.content}
     >
       {children}

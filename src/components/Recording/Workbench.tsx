@@ -1,13 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AwayWhileTyping } from '@/components/AwayWhileTyping';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Dock } from '@/components/Dock';
 import { HeaderActions } from '@/components/HeaderActions';
-import { KeyboardRoom } from '@/components/KeyboardRoom';
 import { Measured } from '@/components/Measured';
 import { Notice } from '@/components/Notice';
 import { Progress } from '@/components/Progress';
@@ -20,7 +18,9 @@ import type { Mode } from '@/components/Recording/modes';
 import { OutcomeNotice } from '@/components/Recording/OutcomeNotice';
 import { Stepper } from '@/components/Recording/Stepper';
 import { StitchButton } from '@/components/Recording/StitchButton';
+import { Workspace } from '@/components/Workspace';
 import { SPACE } from '@/constants';
+import { useControlsHeight } from '@/hooks/useControlsHeight';
 import { useFramePictures } from '@/hooks/useFramePictures';
 import type { RecordingChooser, RecordingFile } from '@/hooks/useRecordingFile';
 import { useStitchRecording } from '@/hooks/useStitchRecording';
@@ -47,7 +47,7 @@ export const Workbench = ({
     useStitchRecording(video, timeline);
   const working = progress !== null;
   const problem = error ?? chooser.error;
-  const maxHeight = useWindowDimensions().height * CONTROLS_SHARE;
+  const maxHeight = useControlsHeight(CONTROLS_SHARE);
 
   const { from, to, picks } = timeline;
   const tileTimes = Array.from(
@@ -96,95 +96,94 @@ export const Workbench = ({
   );
 
   return (
-    <KeyboardRoom>
-      <Stack.Screen options={{ headerRight: change }} />
-      <FrameStage frame={video}>
-        {(shown, room) =>
-          working && growth ? (
-            <GrowingImage
-              growth={growth}
-              frame={video}
-              shown={shown}
-              room={room}
-            />
-          ) : (
-            <LargeFrame
-              size={shown}
-              pictures={pictures}
-              timeline={timeline}
-              picking={mode === 'pick' && !working}
-            />
-          )
-        }
-      </FrameStage>
-      <Dock>
-        {working ? (
-          <Box pad="md">
-            <Progress
-              label={
-                mode === 'auto' && progress < FOLLOWING_SHARE
-                  ? 'Following the scroll'
-                  : 'Saving frames'
-              }
-              share={progress}
-              onCancel={cancel}
-            />
-          </Box>
-        ) : (
-          <>
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              style={{ maxHeight }}
-            >
-              <AwayWhileTyping>
-                <Box style={styles.stepper}>
-                  <Stepper timeline={timeline} />
-                </Box>
-                <Measured style={styles.filmstrip}>
-                  {({ width }) => (
-                    <Filmstrip
-                      width={width}
-                      tiles={tileTimes.map(pictures.smallAt)}
-                      timeline={timeline}
-                      trimming={mode !== 'pick'}
-                    />
-                  )}
-                </Measured>
-              </AwayWhileTyping>
-              <Box gap="sm" style={styles.section}>
-                {outcome ? (
-                  <OutcomeNotice outcome={outcome} onMode={changeMode} />
-                ) : (
-                  <ModePanel
-                    mode={mode}
-                    interval={interval}
+    <Workspace
+      stage={
+        <>
+          <Stack.Screen options={{ headerRight: change }} />
+          <FrameStage frame={video}>
+            {(shown, room) =>
+              working && growth ? (
+                <GrowingImage
+                  growth={growth}
+                  frame={video}
+                  shown={shown}
+                  room={room}
+                />
+              ) : (
+                <LargeFrame
+                  size={shown}
+                  pictures={pictures}
+                  timeline={timeline}
+                  picking={mode === 'pick' && !working}
+                />
+              )
+            }
+          </FrameStage>
+        </>
+      }
+    >
+      {working ? (
+        <Box pad="md">
+          <Progress
+            label={
+              mode === 'auto' && progress < FOLLOWING_SHARE
+                ? 'Following the scroll'
+                : 'Saving frames'
+            }
+            share={progress}
+            onCancel={cancel}
+          />
+        </Box>
+      ) : (
+        <>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={{ maxHeight }}
+          >
+            <AwayWhileTyping>
+              <Box style={styles.stepper}>
+                <Stepper timeline={timeline} />
+              </Box>
+              <Measured style={styles.filmstrip}>
+                {({ width }) => (
+                  <Filmstrip
+                    width={width}
+                    tiles={tileTimes.map(pictures.smallAt)}
                     timeline={timeline}
-                    pictures={pictures}
-                    onMode={changeMode}
-                    onInterval={setEvery}
+                    trimming={mode !== 'pick'}
                   />
                 )}
-              </Box>
-            </ScrollView>
-            <Box gap="sm" style={[styles.section, styles.foot]}>
-              {problem !== null && (
-                <Notice
-                  kind="error"
-                  message={problem}
-                  onDismiss={clearNotices}
+              </Measured>
+            </AwayWhileTyping>
+            <Box gap="sm" style={styles.section}>
+              {outcome ? (
+                <OutcomeNotice outcome={outcome} onMode={changeMode} />
+              ) : (
+                <ModePanel
+                  mode={mode}
+                  interval={interval}
+                  timeline={timeline}
+                  pictures={pictures}
+                  onMode={changeMode}
+                  onInterval={setEvery}
                 />
               )}
-              <StitchButton
-                count={times?.length}
-                resuming={outcome?.kind === 'full'}
-                onPress={start}
-              />
             </Box>
-          </>
-        )}
-      </Dock>
-    </KeyboardRoom>
+          </ScrollView>
+          <Box gap="sm" style={[styles.section, styles.foot]}>
+            {problem !== null && (
+              <Notice kind="error" message={problem} onDismiss={clearNotices} />
+            )}
+            <StitchButton
+              count={times?.length}
+              resuming={outcome?.kind === 'full'}
+              onPress={start}
+            />
+          </Box>
+        </>
+      )}
+    </Workspace>
   );
 };
 

@@ -9,6 +9,7 @@ import { KeyboardRoom } from '@/components/KeyboardRoom';
 import { AddressBar } from '@/components/Web/AddressBar';
 import { CaptureDock } from '@/components/Web/CaptureDock';
 import { PrivateWebView } from '@/components/Web/PrivateWebView';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBrowser } from '@/hooks/useBrowser';
 import { useWebCapture } from '@/hooks/useWebCapture';
 
@@ -20,6 +21,8 @@ export const WebScreen = (): ReactElement => {
   const { visit, failure } = browser;
   const busy = capture.progress !== null;
   const showing = visit !== null && !failure;
+  const goBack = (): void => webView.current?.goBack();
+  useBackButton(browser.canGoBack && !busy ? goBack : null);
   return (
     <KeyboardRoom>
       {/* A swipe across the page must not be taken for a swipe back. */}
@@ -60,11 +63,7 @@ export const WebScreen = (): ReactElement => {
         </ScrollView>
       )}
       {showing && (
-        <CaptureDock
-          browser={browser}
-          capture={capture}
-          onBack={() => webView.current?.goBack()}
-        />
+        <CaptureDock browser={browser} capture={capture} onBack={goBack} />
       )}
     </KeyboardRoom>
   );

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 export const webPage = {
   run: (_script: string, _props) => {},
   receive: (_data: string, _props) => {},
+  goBack: (_props) => {},
 };
 
 export const WebView = ({ ref, ...props }) => {
   useImperativeHandle(ref, () => ({
     injectJavaScript: (script: string) => webPage.run(script, props),
     postMessage: (data: string) => webPage.receive(data, props),
-    goBack: () => {},
+    goBack: () => webPage.goBack(props),
   }));
   return createElement(View, { testID: 'web-view', ...props });
 };
