@@ -16,8 +16,6 @@ import type { Layout, Placed } from '@/project/layoutProject';
 import { uncoveredRect } from '@/project/layoutProject';
 import type { Project } from '@/project/schema';
 
-export type { Tile } from '@/imaging/tiles';
-
 /** A phone's screen has corners of at least this many bezels. */
 const SCREEN_CORNER = 0.8;
 

@@ -27,7 +27,7 @@ const ringOf = (rect: Rect): Rect[] => {
 };
 
 /** The mean colour around a redaction in a full-size source. It reads no pixel that any patch hides. */
-export const patchTint = (source: Tile, id: string, patches: Patch[]): Tint => {
+const patchTint = (source: Tile, id: string, patches: Patch[]): Tint => {
   const hidden = patches.map(({ rect }) => roundOut(rect));
   const sum: Tint = [0, 0, 0];
   let count = 0;

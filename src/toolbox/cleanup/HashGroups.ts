@@ -1,6 +1,6 @@
 import type { Hash } from '@/toolbox/cleanup/fingerprint';
 
-export const MAX_DISTANCE = 6;
+const MAX_DISTANCE = 6;
 
 const bitsIn = (word: number): number => {
   const pairs = word - ((word >>> 1) & 0x55555555);

@@ -5,7 +5,7 @@ import type { Command, PageDriver, View } from '@/toolbox/web/types';
 import { viewSchema } from '@/toolbox/web/types';
 
 /** Well above the longest that the script waits for late content. */
-export const PATIENCE_MS = 10_000;
+const PATIENCE_MS = 10_000;
 
 const replySchema = z.object({ id: z.string(), view: viewSchema.nullable() });
 
