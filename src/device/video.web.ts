@@ -2,17 +2,9 @@ import { blobAt } from '@/device/files.web';
 import { inTurn } from '@/device/frames/inTurn';
 import { PICTURE_QUALITY, pictureSize } from '@/device/frames/pictureSize';
 import type { ShownVideo } from '@/device/types';
-import { bytesOf } from '@/device/workers/canvases.web';
+import { bytesOf, toDataUri } from '@/device/workers/canvases.web';
 import { startWorker } from '@/device/workers/startWorker.web';
 import type { VideoWorker } from '@/device/workers/videoWorker.web';
-
-const toDataUri = (blob: Blob): Promise<string> =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 
 const openIn = async (worker: Worker, uri: string): Promise<ShownVideo> => {
   const remote = await startWorker<VideoWorker>(worker);

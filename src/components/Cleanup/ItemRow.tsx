@@ -10,6 +10,7 @@ import { Tappable } from '@/components/Tappable';
 import { RADIUS, SPACE } from '@/constants';
 import type { AlbumItem } from '@/device/album/Album';
 import { usePalette } from '@/hooks/usePalette';
+import { useSmallPicture } from '@/hooks/useSmallPicture';
 
 export const ItemRow = ({
   item: { id, name, bytes, video, taken },
@@ -21,6 +22,7 @@ export const ItemRow = ({
   onPress: () => void;
 }): ReactElement => {
   const { stage, accentWash } = usePalette();
+  const uri = useSmallPicture(id);
   const facts = [
     prettyBytes(bytes),
     video && 'Video',
@@ -35,7 +37,7 @@ export const ItemRow = ({
       onPress={onPress}
     >
       <Image
-        source={{ uri: id }}
+        source={uri === null ? null : { uri }}
         recyclingKey={id}
         // No copy on disk, which would outlive the deleted photo.
         cachePolicy="memory"

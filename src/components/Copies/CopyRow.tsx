@@ -9,6 +9,7 @@ import { Label } from '@/components/Label';
 import { RADIUS } from '@/constants';
 import type { Media } from '@/hooks/useBatch';
 import { usePalette } from '@/hooks/usePalette';
+import { useSmallPicture } from '@/hooks/useSmallPicture';
 import type { Copy, Original } from '@/toolbox/makeCopies';
 
 export const beforeAndAfter = (before: number, after: number): string =>
@@ -32,6 +33,7 @@ export const CopyRow = ({
 }): ReactElement => {
   const palette = usePalette();
   const [shown, setShown] = useState(false);
+  const picture = useSmallPicture(media === 'photos' ? uri : null);
   const remark = copy && remarkOn(copy);
   return (
     <Box row gap="md" testID="copy-row">
@@ -42,11 +44,11 @@ export const CopyRow = ({
             tone="muted"
           />
         )}
-        {media === 'photos' && (
+        {picture !== null && (
           // No cache, which would keep the photo after its file is gone.
           <Image
             accessibilityLabel=""
-            source={{ uri }}
+            source={{ uri: picture }}
             cachePolicy="none"
             onLoad={() => setShown(true)}
             style={StyleSheet.absoluteFill}

@@ -11,16 +11,20 @@ import { boundsOf, mapRect } from '@/helpers/geometry';
 import { roundOut } from '@/helpers/roundRect';
 import { usePalette } from '@/hooks/usePalette';
 import { useStoredUri } from '@/hooks/useStoredUri';
+import { sufficientCopy } from '@/imaging/workingCopies';
 import { patchesOf } from '@/project/marks/patchesOf';
 import type { Item } from '@/project/schema';
 
 export const THUMBNAIL_SIZE = 48;
+/** Pixels to a point. */
+const DENSEST_SCREEN = 4;
 
 const Picture = ({ item }: { item: Item }): ReactElement => {
   const palette = usePalette();
   const project = useAtomValue(openProjectAtom);
   const patches = (project && patchesOf(project).get(item.assetPath)) ?? [];
   const side = Math.min(item.width, item.height);
+  const copy = sufficientCopy(item, (DENSEST_SCREEN * THUMBNAIL_SIZE) / side);
   const shown = {
     x: (item.width - side) / 2,
     y: (item.height - side) / 2,
@@ -37,7 +41,7 @@ const Picture = ({ item }: { item: Item }): ReactElement => {
     >
       {/* The disk cache would keep a copy that outlives the project. */}
       <Image
-        source={useStoredUri(item.assetPath)}
+        source={useStoredUri(copy.assetPath)}
         accessibilityLabel=""
         cachePolicy="memory"
         style={styles.picture}

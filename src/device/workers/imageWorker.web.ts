@@ -68,7 +68,20 @@ const shrink = async (
   });
 };
 
-const exposed = { encode, recode, shrink };
+/** The middle of a picture, as a PNG. */
+const square = async (file: Blob, side: number): Promise<Blob> => {
+  const image = await createImageBitmap(file);
+  const { width, height } = image;
+  const kept = Math.min(width, height);
+  const [x, y] = [(width - kept) / 2, (height - kept) / 2];
+  return withCanvas({ width: side, height: side }, CLEAR, (context) => {
+    context.imageSmoothingQuality = 'medium';
+    context.drawImage(image, x, y, kept, kept, 0, 0, side, side);
+    return context.canvas.convertToBlob();
+  }).finally(() => image.close());
+};
+
+const exposed = { encode, recode, shrink, square };
 export type ImageWorker = typeof exposed;
 expose(exposed);
 postMessage('loaded');
