@@ -1,5 +1,5 @@
 import { breadthOf, type Axis } from '@/helpers/geometry';
-import { compareStrips, THOROUGH } from './compareStrips';
+import { compareStrips, IN_TURN, THOROUGH } from './compareStrips';
 import { COLUMNS, GRAIN, STATUS_BAR } from './grid';
 import type { Pace } from './pacer';
 import type { Strip } from './strip';
@@ -58,7 +58,7 @@ export class StillSet {
     const { sure, changes } = await compareStrips(
       first,
       second,
-      THOROUGH,
+      b === a + 1 ? IN_TURN : THOROUGH,
       this.pace,
     );
     if (sure && Math.round(sure.shift) !== 0)

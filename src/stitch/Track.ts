@@ -1,5 +1,8 @@
 import type { Axis } from '@/helpers/geometry';
+import { anchorOf, type Anchor } from './anchor';
 import { addBarVotes, noBarVotes, type BarVotes } from './barVotes';
+import type { Changes } from './findChanges';
+import { LONGEST_PULL } from './grid';
 import { isFractional } from './refineShift';
 import { toSheet, type Sheet } from './sheet';
 import type { Strip } from './strip';
@@ -30,6 +33,13 @@ export class Track {
   interrupted = false;
   /** Whether the page moves over a wallpaper. */
   backdrop = false;
+  /** Whether it is something that slid over a page which stood still, such as a keyboard. */
+  floats = false;
+  anchor?: Anchor;
+  /** Whether the latest frame came by a change in place, and may be one of a fade or a slide. */
+  private passing = true;
+  /** The sheets that still have their strips. */
+  private whole: Sheet[] = [];
   private position = 0;
   private moves = 0;
   private fractions = 0;
@@ -55,6 +65,12 @@ export class Track {
     return this.travel >= SMALLEST_SCROLL;
   }
 
+  /** The screen that stood longest near an end. Others may be partly another screen's. */
+  get face(): Strip {
+    const [longest] = [...this.whole].sort((a, b) => b.held - a.held);
+    return (longest?.held > 0 && longest.strip) || this.strip;
+  }
+
   get wholeRows(): boolean {
     return this.moves >= MOVES_TO_TELL && this.fractions < this.moves / 10;
   }
@@ -62,16 +78,30 @@ export class Track {
   /** Nothing changed. The later frame is kept: the encoder has caught up and the indicator faded. */
   stay(strip: Strip, seconds: number, elapsed: number): void {
     const { held } = this.current;
-    this.sheets = this.sheets.filter((sheet) => sheet !== this.current);
+    this.dropCurrent();
     this.keep(strip, seconds, held + elapsed);
+    if (elapsed > 0) this.passing = false;
   }
 
   /** Something changed on the page, which did not move. */
   change(strip: Strip, seconds: number): void {
+    if (this.passing) this.dropCurrent();
     this.keep(strip, seconds, 0);
+    this.passing = true;
   }
 
-  move(strip: Strip, seconds: number, evidence: Evidence): void {
+  /** The screen turned into something else, and may have begun to in the latest frame. */
+  interrupt(): void {
+    this.interrupted = true;
+    const { top } = this.current;
+    const alike = this.sheets.filter((sheet) => sheet.top === top);
+    if (this.passing && alike.length > 1) this.dropCurrent();
+  }
+
+  move(changes: Changes, seconds: number, evidence: Evidence): void {
+    const { strip } = changes.b;
+    this.anchor = anchorOf(changes, evidence.shift);
+    this.passing = false;
     if (this.moves++ < BAR_MOVES) {
       addBarVotes(this.votes, this.strip, strip, evidence);
     }
@@ -83,6 +113,10 @@ export class Track {
     this.keep(strip, seconds, 0);
   }
 
+  private dropCurrent(): void {
+    this.sheets = this.sheets.filter((sheet) => sheet !== this.current);
+  }
+
   private keep(strip: Strip, seconds: number, held: number): Sheet {
     const top = Math.round(this.position);
     this.highest = Math.min(this.highest, top);
@@ -91,6 +125,12 @@ export class Track {
     this.current = toSheet(strip, seconds, top, held);
     this.sheets.push(this.current);
     this.thinOut(top);
+    const reach = LONGEST_PULL * this.length;
+    this.whole = [...this.whole, this.current].filter((sheet) => {
+      if (Math.min(sheet.top - this.highest, this.lowest - sheet.top) > reach)
+        sheet.strip = undefined;
+      return sheet.strip && this.sheets.includes(sheet);
+    });
     return this.current;
   }
 

@@ -1,6 +1,10 @@
 import { sameEdge, type Side } from './findChanges';
 import { COLUMN_BITS, COLUMNS, GRAIN, RIM } from './grid';
+import { softError } from './softError';
 import type { Strip } from './strip';
+
+/** What blur leaves of an edge's error, over three rows: a few greys, and a share of its contrast. */
+const BLUR = { greys: 10, share: 0.07 };
 
 /** Rows are tallied in bins of eight. */
 export const BIN_BITS = 3;
@@ -27,13 +31,14 @@ const SOFT_WEIGHT = 0.15;
 /** Below this, a fraction of a row is measuring noise. */
 const SMALLEST_FRACTION = 0.12;
 
-/** Looks for each of `side`'s moving landmarks in `other`, `shift` rows further down. */
+/** Looks for each of `side`'s moving landmarks in `other`, `shift` rows further down. One in `stride` stands for all. */
 export const checkLandmarks = (
   side: Side,
   other: Strip,
   shift: number,
   isLower: boolean,
   binCount: number,
+  stride: number,
 ): Tally => {
   const { abs, max } = Math;
   const { grey } = side.strip;
@@ -49,13 +54,17 @@ export const checkLandmarks = (
   const hits = new Int32Array(binCount);
   const support = new Float32Array(binCount);
   const misses = new Float32Array(binCount);
-  const [crisp, soft, ownGround] = [CRISP, SOFT_WEIGHT, side.strip.ground];
+  const [crisp, soft, ownGround] = [
+    CRISP,
+    SOFT_WEIGHT * stride,
+    side.strip.ground,
+  ];
   const bins = new Int32Array(moving.length);
   const errors = new Uint8Array(moving.length);
   const astray: number[] = [];
   let count = 0;
   let columns = 0;
-  for (let i = 0, n = moving.length; i < n; i++) {
+  for (let i = 0, n = moving.length; i < n; i += stride) {
     const cell = moving[i];
     const there = cell + offset;
     if (there < first || there >= end) continue;
@@ -78,14 +87,19 @@ export const checkLandmarks = (
     const contrast = up > down ? up - down : down - up;
     const weight =
       contrast >= crisp || abs(up - ownGround) < 3 || abs(down - ownGround) < 3
-        ? 1
+        ? stride
         : soft;
-    if (error <= 4 + contrast * (0.25 + blend / 2)) {
-      hits[bin]++;
+    const give = 4 + contrast * (0.25 + blend / 2);
+    const blurred =
+      error > 4 && error < 3 * give
+        ? softError(grey, theirs, cell, shift)
+        : 3 * error;
+    if (error <= give || blurred <= BLUR.greys + BLUR.share * contrast) {
+      hits[bin] += stride;
       support[bin] += weight;
       columns |= 1 << cell;
       bins[count] = bin;
-      errors[count++] = error;
+      errors[count++] = blurred / 3;
     } else {
       // Something that stands still over there (a button, a bar, a wallpaper) explains a miss.
       const hidden =

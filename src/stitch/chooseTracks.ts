@@ -1,9 +1,13 @@
 import type { Axis } from '@/helpers/geometry';
+import { barsOf } from './barVotes';
 import { sharesBars } from './sharesBars';
 import type { Track } from './Track';
 
 /** A panel or an app that slides in travels less than this many screens; a page that is read, more. */
 const DELIBERATE_TRAVEL = 1;
+
+/** A keyboard or a sheet slides over less of the screen than this. */
+const TALLEST_SHEET = 0.6;
 
 const travelAlong = (tracks: Track[], axis: Axis): number =>
   tracks.reduce((sum, t) => sum + (t.axis === axis ? t.travel : 0), 0);
@@ -19,14 +23,17 @@ export const axisOf = (tracks: Track[]): Axis => {
 /** The tracks that belong in the picture: not the system panel or another app at either end. */
 export const chooseTracks = (all: Track[]): Track[] => {
   const axis = axisOf(all);
-  const tracks = all.filter((track) => track.axis === axis);
-  const main = [...tracks].sort((a, b) => b.travel - a.travel).at(0);
+  const along = all.filter((track) => track.axis === axis);
+  const main = [...along].sort((a, b) => b.travel - a.travel).at(0);
   if (!main?.scrolled) return [];
+  const tracks = along.filter(
+    (track) => track === main || !track.floats || track.travel > TALLEST_SHEET,
+  );
   const belongs = (track: Track): boolean =>
     track === main ||
     track.travel >= DELIBERATE_TRAVEL ||
-    sharesBars(track.strip, main.strip) ||
-    sharesBars(track.strip, main.opening);
+    (track.travel > TALLEST_SHEET && barsOf(track.votes).start > 0) ||
+    [main.face, main.opening].some((strip) => sharesBars(track.face, strip));
   let [first, last] = [0, tracks.length - 1];
   while (!belongs(tracks[first])) first++;
   while (!belongs(tracks[last])) last--;

@@ -48,3 +48,24 @@ it('is never sure of a repeated bubble over a wallpaper', async () => {
   expect(possible.map(({ shift }) => Math.round(shift))).toContain(110);
   expect([undefined, 110]).toContain(sure && Math.round(sure.shift));
 });
+
+it('is never sure of a sliver that repeats, among chats that do not overlap', async () => {
+  const stripAt = stripsOf(makePage('chat', 4, 6000), []);
+  const strips = [];
+  for (let scroll = 0; scroll < 5400; scroll += 450)
+    strips.push(await stripAt(scroll));
+  for (const [i, a] of strips.entries()) {
+    for (const b of strips.slice(i + 1)) {
+      const { sure } = await compareStrips(a, b, THOROUGH, pace);
+      expect(sure?.shift).toBeUndefined();
+    }
+  }
+});
+
+it('answers when one screen has no detail that the other lacks', async () => {
+  const page = makePage('article', 1, 600);
+  const stripAt = stripsOf(page, []);
+  const [full, empty] = [await stripAt(0), await stripAt(700)];
+  const { sure } = await compareStrips(full, empty, QUICK, pace);
+  expect(sure).toBeUndefined();
+});

@@ -1,8 +1,9 @@
 import { clamp } from '@/helpers/clamp';
 import { findConflicts, type Conflicts } from './findConflicts';
 import { isOuter } from './grid';
+import { ownBars } from './ownBars';
 import type { Pace } from './pacer';
-import { BAND, rowOf, type Sheet } from './sheet';
+import { BAND, bottomOf, rowOf, type Sheet } from './sheet';
 import { whichIsCovered } from './whichIsCovered';
 import type { Bars } from './types';
 
@@ -18,6 +19,8 @@ export interface Costs {
 const MOST_CELLS = 3;
 /** Far above any conflict, and rising with depth, so that a bar shows only where nothing else can. */
 const IN_A_BAR = 50;
+/** What only one sheet seems to have for a bar may be a picture that had not loaded in the other. */
+const IN_ITS_OWN_BAR = 12;
 /** Pills, buttons and shadows gather in this share of the page next to each bar. */
 const FRINGE = 0.2;
 const IN_THE_FRINGE = 0.2;
@@ -36,6 +39,18 @@ const insetOf = (sheet: Sheet, band: number, bars: Bars): number => {
   return inset / Math.max(1, sheet.length - bars.start - bars.end);
 };
 
+const costOfPlace = (
+  sheet: Sheet,
+  band: number,
+  own: Bars,
+  usual: Bars,
+): number => {
+  const inset = insetOf(sheet, band, own);
+  if (inset >= 0) return IN_THE_FRINGE * Math.max(0, 1 - inset / FRINGE);
+  const inUsual = insetOf(sheet, band, usual);
+  return inUsual < 0 ? IN_A_BAR * (1 - inUsual) : IN_ITS_OWN_BAR;
+};
+
 interface Ledger extends Costs {
   witnesses: Uint8Array;
 }
@@ -44,7 +59,7 @@ const shareBlame = (
   sheets: Sheet[],
   ledgers: Ledger[],
   { upper, lower, close, firstBand, masks }: Conflicts,
-  bars: Bars,
+  bars: Bars[],
 ): void => {
   const [a, b] = [sheets[upper], sheets[lower]];
   const [ofA, ofB] = [ledgers[upper], ledgers[lower]];
@@ -69,7 +84,8 @@ const shareBlame = (
       cells += weight;
     }
     // Failing other signs, the sheet that has the band nearer to a bar is the covered one.
-    const nearer = insetOf(b, band, bars) - insetOf(a, band, bars);
+    const nearer =
+      insetOf(b, band, bars[lower]) - insetOf(a, band, bars[upper]);
     const onA = cells * clamp(0.5 + 0.4 * nearer + (0.45 * lean) / cells, 0, 1);
     ofA.show[inA] += onA;
     ofB.show[inB] += cells - onA;
@@ -85,9 +101,14 @@ const shareBlame = (
  */
 export const coverCosts = async (
   sheets: Sheet[],
-  bars: Bars,
+  usual: Bars,
   pace: Pace,
 ): Promise<Costs[]> => {
+  const bars: Bars[] = [];
+  for (let index = 0; index < sheets.length; index++) {
+    bars.push(ownBars(sheets, index, usual));
+    await pace();
+  }
   const ledgers = sheets.map(({ bandCount }) => ({
     show: new Float32Array(bandCount),
     unrest: new Float32Array(bandCount),
@@ -97,17 +118,20 @@ export const coverCosts = async (
     shareBlame(sheets, ledgers, conflicts, bars);
     await pace();
   }
+  const { top } = sheets[0];
+  const bottom = Math.max(...sheets.map(bottomOf));
   for (const [index, sheet] of sheets.entries()) {
     const { show, unrest, witnesses } = ledgers[index];
     // Squared, so that one witness among several who disagrees costs next to nothing.
     const covered = show.map((blame, i) => (blame / (witnesses[i] || 1)) ** 2);
     const motion = sheet.held > 0 ? 0 : IN_MOTION;
     for (let i = 0; i < show.length; i++) {
-      const inset = insetOf(sheet, sheet.firstBand + i, bars);
-      const place =
-        inset < 0
-          ? IN_A_BAR * (1 - inset)
-          : IN_THE_FRINGE * Math.max(0, 1 - inset / FRINGE);
+      // The bars of the page's first and last screens are wanted.
+      const wanted =
+        2 * i < show.length ? sheet.top === top : bottomOf(sheet) === bottom;
+      const place = wanted
+        ? 0
+        : costOfPlace(sheet, sheet.firstBand + i, bars[index], usual);
       // The first and last rows of what covers the page fill too little of a band to be seen.
       const around = Math.max(
         covered[i - 1] ?? 0,

@@ -84,7 +84,7 @@ const withoutRestlessColumns = async (
 /** `sheets` are in page order. */
 export const findConflicts = async (
   sheets: Sheet[],
-  bars: Bars,
+  bars: Bars[],
   pace: Pace,
 ): Promise<Conflicts[]> => {
   const all: Conflicts[] = [];
@@ -93,10 +93,19 @@ export const findConflicts = async (
     for (let lower = upper + 1; lower < sheets.length; lower++) {
       const b = sheets[lower];
       const close = b.top - a.top < CLOSE * a.length;
-      const bottom = Math.min(bottomOf(a), bottomOf(b));
-      const from = Math.ceil((b.top + bars.start) / BAND) + 1;
-      const to = Math.floor((bottom - bars.end) / BAND) - 1;
-      if (to <= from || (!close && witnesses++ === WITNESSES)) break;
+      const top = Math.max(
+        a.top + bars[upper].start,
+        b.top + bars[lower].start,
+      );
+      const bottom = Math.min(
+        bottomOf(a) - bars[upper].end,
+        bottomOf(b) - bars[lower].end,
+      );
+      const from = Math.ceil(top / BAND) + 1;
+      const to = Math.floor(bottom / BAND) - 1;
+      if (b.top >= bottomOf(a) - bars[upper].end) break;
+      if (to <= from) continue;
+      if (!close && witnesses++ === WITNESSES) break;
       const masks = masksOf(a, b, from, to);
       all.push({ upper, lower, close, firstBand: from, masks });
     }

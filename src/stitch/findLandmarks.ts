@@ -3,50 +3,65 @@ import { COLUMNS, RIM } from './grid';
 /** The weakest edge worth following: just above compression noise, so that soft photos have some. */
 const FAINTEST = 10;
 
+/** Greys that differ only in their last two bits make no edge. */
+const COARSE = 0xfcfcfcfc | 0;
+
+/** For four columns at once, where stretches that may hold an edge begin and end. Most of a page is flat. */
+const busyRows = (words: Int32Array, first: number): number[] => {
+  const [row, coarse] = [COLUMNS >> 2, COARSE];
+  const bounds: number[] = [];
+  const end = words.length - RIM * row;
+  let busy = false;
+  let word = RIM * row + first;
+  for (const far = 3 * row; word < end; word += row) {
+    const differs =
+      (((words[word - row] ^ words[word + row]) |
+        (words[word - far] ^ words[word + far])) &
+        coarse) !==
+      0;
+    if (differs === busy) continue;
+    bounds.push((word - first) << 2);
+    busy = differs;
+  }
+  if (busy) bounds.push((word - first) << 2);
+  return bounds;
+};
+
 /**
  * The steepest point of every rise and fall down each column. A landmark depends only on the rows
  * around it, so the same content has the same landmarks wherever it is on screen.
  */
 export const findLandmarks = (grey: Uint8Array): Int32Array => {
   const found: number[] = [];
+  const words = new Int32Array(grey.buffer, grey.byteOffset, grey.length >> 2);
   // Hermes reads a local faster than a module's constant.
-  const row = COLUMNS;
-  const faintest = FAINTEST;
-  const ahead = 3 * row;
-  const end = grey.length - RIM * row;
+  const [row, far, faintest] = [COLUMNS, 3 * COLUMNS, FAINTEST];
+  let bounds: number[] = [];
   for (let column = 0; column < row; column++) {
-    const first = RIM * row + column;
-    let up3 = grey[first - ahead];
-    let up2 = grey[first - 2 * row];
-    let up1 = grey[first - row];
-    let here = grey[first];
-    let down1 = grey[first + row];
-    let down2 = grey[first + 2 * row];
-    let steepest = 0;
-    let at = 0;
-    for (let cell = first; cell < end; cell += row) {
-      const down3 = grey[cell + ahead];
-      // The near pair places a sharp edge; the far pair notices a soft one.
-      const slope = down1 - up1 + down3 - up3;
-      if (steepest !== 0) {
-        const share = slope / steepest;
-        if (share > 1) {
-          steepest = slope;
-          at = cell;
-        } else if (share < 0.4) {
+    if (column % 4 === 0) bounds = busyRows(words, column >> 2);
+    for (let i = 0; i < bounds.length; i += 2) {
+      let steepest = 0;
+      let at = 0;
+      const end = bounds[i + 1];
+      for (let cell = bounds[i] + column; cell < end; cell += row) {
+        // The near pair places a sharp edge; the far pair notices a soft one.
+        const slope =
+          grey[cell + row] -
+          grey[cell - row] +
+          grey[cell + far] -
+          grey[cell - far];
+        if (steepest === 0) {
+          if (slope < faintest && slope > -faintest) continue;
+        } else if (slope / steepest <= 1) {
+          if (slope / steepest >= 0.4) continue;
           found.push(at);
           steepest = 0;
+          continue;
         }
-      } else if (slope >= faintest || slope <= -faintest) {
         steepest = slope;
         at = cell;
       }
-      up3 = up2;
-      up2 = up1;
-      up1 = here;
-      here = down1;
-      down1 = down2;
-      down2 = down3;
+      if (steepest !== 0) found.push(at);
     }
   }
   return new Int32Array(found);

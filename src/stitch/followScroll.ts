@@ -26,9 +26,8 @@ export interface Followed {
   stoppedAt?: number;
 }
 
-const nextStep = ({ speed, track, losses }: Follower): number => {
-  if (losses > 0)
-    return Math.min(LOOK_BACK_SECONDS, FINEST_GAP * 2 ** (losses + 1));
+const nextStep = ({ speed, track, lostFor }: Follower): number => {
+  if (lostFor > 0) return clamp(lostFor / 2, 4 * FINEST_GAP, LOOK_BACK_SECONDS);
   if (speed === 0) return LOOK_BACK_SECONDS;
   return clamp(
     (STRIDE * track.length) / Math.abs(speed),
@@ -60,7 +59,8 @@ export const followScroll = async (
       waiting.pop() ??
       (await read(Math.min(end, seconds + nextStep(follower))));
     // Through a long animation nothing will match however close it is, so look less and less closely.
-    const finest = FINEST_GAP * 4 ** follower.losses;
+    const { lostFor } = follower;
+    const finest = lostFor > 0 ? 2 * FINEST_GAP + lostFor / 8 : FINEST_GAP;
     if (
       !(await follower.take(frame, frame.seconds - seconds > finest * 1.001))
     ) {

@@ -18,5 +18,8 @@ export const USUAL_BAR = 0.15;
 /** The share of the screen at each end that bars, pinned strips and banners can reach. */
 export const DEEPEST_BAR = 0.3;
 
+/** A rubber band gives at most about this share of the screen. */
+export const LONGEST_PULL = 0.45;
+
 /** The share of the screen that holds the clock, which changes whatever the page does. */
 export const STATUS_BAR = 0.06;

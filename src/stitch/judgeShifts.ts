@@ -1,5 +1,4 @@
 import type { Changes } from './findChanges';
-import { isFractional } from './refineShift';
 import type { Evidence } from './weighShift';
 
 export interface Verdict {
@@ -22,28 +21,53 @@ const SMALLEST_PAGE = 0.3;
 export const doubtOf = ({ hits, support, misses, flaws }: Evidence): number =>
   (misses + (flaws * support) / hits + 1) / (support + misses + 1);
 
-/** With fewer hits than this in a sliver of the screen, a bubble's corner or one word may be all. */
-const SLIVER = { hits: 150, overlap: 0.35 };
+/** How much a match must show, and how far it must lead. */
+export interface Standard {
+  /** In an overlap of less of the screen than this, fewer hits or bins may be a rule or one word. */
+  sliver: { overlap: number; hits: number; bins: number };
+  /** Among rows or cards of one shape, fewer hits than this may be the shape alone. */
+  ample: number;
+  /** Among those, how many times as doubtful as the winner every other shift must be. */
+  lookAlikeMargin: number;
+}
+
+/** For a shift that was to be expected: between frames, or down to the next screenshot. */
+export const EXPECTED: Standard = {
+  sliver: { overlap: 0.35, hits: 150, bins: 3 },
+  ample: 300,
+  lookAlikeMargin: 6,
+};
+/** For a search among screens that mostly do not overlap, where chance has many tries. */
+export const SEARCHED: Standard = {
+  sliver: { overlap: 0.45, hits: 150, bins: 6 },
+  ample: 400,
+  lookAlikeMargin: 8,
+};
 
 /** A thin overlap of a chat can be one repeated bubble, which only its time gives away. */
 const onPlain = ({ hits, bins }: Evidence): number =>
   0.015 + hits / 20_000 + (bins / 100) ** 2;
 /** Edges against a wallpaper look different wherever they are. */
 const onBackdrop = ({ hits, bins }: Evidence): number =>
-  0.1 + hits / 2500 + bins / 250;
+  0.08 + hits / 2500 + bins / 250;
+/** Detail that has no look-alike seldom matches by chance, so it makes up for a date or a button. */
+const DOUBT_A_VOTE = 1 / 800;
+/** Unless it is all in this share of the screen: a short reply may be sent twice. */
+const ONE_BUBBLE = 0.135;
 const MOST_DOUBT = 0.35;
 
 /** A little evidence must be all but perfect; much may hold a button or a glass bar. */
 const doubtAllowed = (
   evidence: Evidence,
   { screen, backdrop }: Changes,
+  { sliver }: Standard,
 ): number => {
-  const { hits, shift } = evidence;
-  // A fraction of a row lets more things pass for each other.
-  const fewest = SLIVER.hits * (isFractional(shift) ? 2 : 1);
-  if (hits < fewest && screen - Math.abs(shift) < SLIVER.overlap * screen)
-    return 0;
-  return Math.min(MOST_DOUBT, (backdrop ? onBackdrop : onPlain)(evidence));
+  const { hits, bins, votes, shift, from, to } = evidence;
+  const thin = screen - Math.abs(shift) < sliver.overlap * screen;
+  if (thin && (hits < sliver.hits || bins < sliver.bins)) return 0;
+  const usual = (backdrop ? onBackdrop : onPlain)(evidence);
+  const earned = to - from > ONE_BUBBLE * screen ? votes * DOUBT_A_VOTE : 0;
+  return Math.min(MOST_DOUBT, usual + earned);
 };
 
 /** How many times as doubtful as the winner its rivals must be. */
@@ -52,33 +76,36 @@ const MARGIN = 3;
 const CLEAR_LEAD = 0.25;
 /** A rival this good means look-alike rows, where one wrong digit is all that a wrong shift shows. */
 const LOOK_ALIKE_DOUBT = 0.1;
+/** A rival with this share of the winner's hits, and no more doubt, means rows or cards of one shape. */
+const SAME_SHAPE = { hits: 0.5, doubt: 0.5 };
+/** With this many votes, a match is more than a shape however few its hits. */
+const AMPLE_VOTES = 100;
 
 const rivals = (
   other: Evidence,
   best: Evidence,
-  lookAlikeMargin: number,
+  { ample, lookAlikeMargin }: Standard,
 ): boolean => {
   if (Math.abs(other.shift - best.shift) <= 2) return false;
   const [theirs, ours] = [doubtOf(other), doubtOf(best)];
-
+  if (theirs < Math.min(MARGIN * ours, ours + CLEAR_LEAD)) return true;
+  const sameShape =
+    theirs < SAME_SHAPE.doubt && other.hits > SAME_SHAPE.hits * best.hits;
+  if (sameShape && best.hits < ample && best.votes < AMPLE_VOTES) return true;
   return (
-    theirs < Math.min(MARGIN * ours, ours + CLEAR_LEAD) ||
-    theirs < Math.min(LOOK_ALIKE_DOUBT, lookAlikeMargin * ours)
+    (sameShape || theirs < LOOK_ALIKE_DOUBT) && theirs < lookAlikeMargin * ours
   );
 };
 
-/** How many times the winner's hits make a rival of a shift that fits worse. */
-const FAR_MORE_HITS = 2;
+/** One avatar or one repeated reply is no rival to a good match with this many times its evidence. */
+const DWARFED = { times: 3, doubt: 0.05 };
 
-/** Over a wallpaper the true shift misses much too, so one repeated bubble can look cleaner. */
-const outweighs = (
-  other: Evidence,
-  best: Evidence,
-  changes: Changes,
-): boolean =>
-  changes.backdrop &&
-  other.hits > FAR_MORE_HITS * best.hits &&
-  doubtOf(other) <= doubtAllowed(other, changes);
+const dwarfs = (large: Evidence, small: Evidence): boolean =>
+  small.hits < SEARCHED.ample &&
+  large.hits > DWARFED.times * small.hits &&
+  large.votes > Math.max(AMPLE_VOTES, DWARFED.times * small.votes) &&
+  doubtOf(large) < DWARFED.doubt + 1.5 * doubtOf(small) &&
+  doubtOf(large) < MOST_DOUBT;
 
 const isPossible = ({
   hits,
@@ -100,19 +127,18 @@ const isInset = ({ held, from, to }: Changes): boolean =>
 export const judgeShifts = (
   weighed: Evidence[],
   changes: Changes,
-  lookAlikeMargin: number,
+  standards: { down: Standard; up: Standard },
 ): Verdict => {
   if (isInset(changes)) return { possible: [] };
   const possible = weighed
     .filter(isPossible)
+    .filter((one) => !weighed.some((other) => dwarfs(other, one)))
     .sort((x, y) => doubtOf(x) - doubtOf(y));
   const best = possible.at(0);
+  if (!best) return { possible };
+  const standard = best.shift > 0 ? standards.down : standards.up;
   const proven =
-    best &&
-    doubtOf(best) <= doubtAllowed(best, changes) &&
-    !possible.some(
-      (other) =>
-        rivals(other, best, lookAlikeMargin) || outweighs(other, best, changes),
-    );
+    doubtOf(best) <= doubtAllowed(best, changes, standard) &&
+    !possible.some((other) => rivals(other, best, standard));
   return proven ? { sure: best, possible } : { possible };
 };

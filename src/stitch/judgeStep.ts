@@ -48,6 +48,8 @@ const SLACK = 0.07;
 const MOST_DOUBT = 0.45;
 /** A move of fewer rows than this is mostly blur in a scaled video, and too small to lose a line. */
 const CREEP = 4;
+/** With this much doubt it is no creep either, but a panel that dims the page. */
+const FADED = 0.65;
 /** How far, in screens, an unproven shift may be from what the speed foretold. */
 const SURPRISE = 0.15;
 /** A header that collapses and pins itself takes less of the viewport than this, in screens. */
@@ -69,7 +71,8 @@ const likeliest = (
 ): Evidence | undefined => {
   const best = possible.at(0);
   if (!best || gap > BRIEF) return undefined;
-  const creeps = !canSplit && Math.abs(best.shift) < CREEP;
+  const creeps =
+    !canSplit && Math.abs(best.shift) < (doubtOf(best) < FADED ? CREEP : 1);
   if (doubtOf(best) > MOST_DOUBT && !creeps) return undefined;
   const rivals = possible.filter(
     (other) =>
@@ -125,7 +128,8 @@ export const judgeStep = (comparison: Comparison, context: Context): Step => {
       ? sure
       : (likeliest(fitting, context) ??
         (canSplit || (sure && unlikely(sure)) ? undefined : sure));
-  if (evidence && Math.round(evidence.shift) === 0)
+  // A fade seems to shift every edge by part of a row.
+  if (evidence && Math.abs(evidence.shift) < (evidence === sure ? 0.5 : 1))
     return { kind: 'changed', span };
   if (evidence) {
     const far = Math.abs(evidence.shift) > LONGEST_JUMP * screen;

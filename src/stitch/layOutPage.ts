@@ -1,6 +1,6 @@
 import { chooseRows, type Piece } from './chooseRows';
 import { coverCosts } from './coverCosts';
-import { ownBar } from './ownBars';
+import { droppableBars } from './droppableBars';
 import type { Pace } from './pacer';
 import { bottomOf, type Sheet } from './sheet';
 import type { Bars, Cut } from './types';
@@ -14,9 +14,6 @@ export interface Page {
 export interface SheetCut extends Cut {
   id: number;
 }
-
-/** How many other sheets are asked whether the first or last screen has the usual bars. */
-const BAR_WITNESSES = 3;
 
 /** Chooses which sheet shows each row. `usual` is what the bars hide in most sheets. */
 export const layOutPage = async (
@@ -34,20 +31,7 @@ export const layOutPage = async (
   );
   const costs = await coverCosts(sheets, usual, pace);
   const pieces = await chooseRows(sheets, costs, last, pace);
-  const used = pieces.map(({ sheet }) => sheet);
-  const start = ownBar(
-    sheets[0],
-    used.slice(-BAR_WITNESSES),
-    usual.start,
-    false,
-  );
-  await pace();
-  const end = ownBar(
-    sheets[last],
-    used.slice(0, BAR_WITNESSES),
-    usual.end,
-    true,
-  );
+  const { start, end } = droppableBars(sheets[0], sheets[last], sheets, usual);
   // Dropping the bars must leave something of the first and the last piece.
   const room = (piece: Piece): number => piece.to - piece.from - 1;
   return {

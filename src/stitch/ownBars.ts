@@ -1,53 +1,85 @@
-import { COLUMNS, GRAIN, STATUS_BAR } from './grid';
-import { BAND, distanceFrom, rowOf, type Sheet } from './sheet';
+import { COLUMNS, GRAIN } from './grid';
+import { BAND, bottomOf, rowOf, type Sheet } from './sheet';
+import type { Bars } from './types';
 
-/** More than a clock or a changed icon. */
-const FEWEST_CELLS = COLUMNS / 4;
+/** A keyboard and the field above it take less of the screen than this. */
+const DEEPEST = 0.55;
+/** More than a button or a date. */
+const WIDE = COLUMNS / 3;
+/** About a word. */
+const FEWEST_EDGES = 6;
+/** A bar's edge may lie anywhere in a band, and cast a shadow on the next. */
+const SLACK = 2 * BAND;
 
-/** Nothing that pins itself is thinner than this share of the screen. */
-const THINNEST_STRIP = 0.015;
-
-/** Whether a row differs between two sheets at the same depth from one end of the screen. */
-const differs = (a: Sheet, b: Sheet, depth: number, end: boolean): boolean => {
-  const cellAt = (sheet: Sheet): number => {
-    const row = end ? sheet.length - 1 - depth : depth;
-    return Math.floor((row - rowOf(sheet, sheet.firstBand)) / BAND) * COLUMNS;
-  };
-  const [inA, inB] = [cellAt(a), cellAt(b)];
-  let cells = 0;
-  for (let column = 0; column < COLUMNS; column++) {
-    const off = distanceFrom(b, inB + column, a.bands[inA + column]);
-    const edge = Math.abs(
-      a.bands[inA + column - COLUMNS] - a.bands[inA + column + COLUMNS],
-    );
-    if (off > GRAIN + edge) cells++;
+/** From one end of `sheet` inward: the last band that hides what `witness` shows, and the first that agrees. */
+const barAgainst = (
+  sheet: Sheet,
+  witness: Sheet,
+  usual: number,
+  atEnd: boolean,
+): number => {
+  const { abs } = Math;
+  const [ours, theirs, row, grain] = [
+    sheet.bands,
+    witness.bands,
+    COLUMNS,
+    GRAIN,
+  ];
+  const offset = (sheet.firstBand - witness.firstBand) * row;
+  let [hidden, edges] = [0, 0];
+  for (let step = 1; step < DEEPEST * sheet.bandCount; step++) {
+    const band = atEnd ? sheet.bandCount - 1 - step : step;
+    const first = band * row;
+    if (first + offset < row || first + offset >= theirs.length) break;
+    let [differing, agreeing] = [0, 0];
+    for (let cell = first + 1, end = first + row - 1; cell < end; cell++) {
+      const off = ours[cell] - theirs[cell + offset];
+      const edge = abs(ours[cell] - ours[cell - row]);
+      const give = grain + edge / 5;
+      if (off > give || off < -give) differing++;
+      else if (edge > grain) {
+        const above = ours[cell - row] - theirs[cell + offset - row];
+        if (abs(above - off) < edge / 3) agreeing++;
+      }
+    }
+    const top = rowOf(sheet, sheet.firstBand + band);
+    const depth = atEnd ? sheet.length - top : top + BAND;
+    edges = Math.max(0, edges + agreeing - differing / 2);
+    if (edges === 0 && differing >= WIDE) hidden = depth;
+    if (edges < FEWEST_EDGES) continue;
+    if (hidden > usual + SLACK) return hidden + SLACK;
+    return depth < usual - SLACK ? depth : usual;
   }
-  return cells >= FEWEST_CELLS;
+  return usual;
+};
+
+/** The sheet on one side that shows the rows under this one's bar nearest to its own middle. */
+const witnessFor = (
+  sheets: Sheet[],
+  index: number,
+  atEnd: boolean,
+): Sheet | undefined => {
+  const sheet = sheets[index];
+  let witness: Sheet | undefined;
+  const way = atEnd ? 1 : -1;
+  for (let i = index + way; i >= 0 && i < sheets.length; i += way) {
+    const apart = atEnd
+      ? bottomOf(sheets[i]) - bottomOf(sheet)
+      : sheet.top - sheets[i].top;
+    if (witness && apart > sheet.length / 2) break;
+    if (apart > 2 * BAND) witness = sheets[i];
+  }
+  return witness;
 };
 
 /**
- * How much of the usual bar one sheet has. A strip that pins itself later is not yet there on the
- * first screen, where those rows are page. A bar that differs from its very edge is translucent.
+ * What hides the page at each end of one sheet. It is the usual bar unless a neighbour shows otherwise:
+ * a keyboard came up, a header slid away, or the screenshot was cropped. `sheets` are in page order.
  */
-export const ownBar = (
-  sheet: Sheet,
-  others: Sheet[],
-  usual: number,
-  end: boolean,
-): number => {
-  const witnesses = others.filter((other) => other !== sheet);
-  if (witnesses.length === 0) return usual;
-  for (let depth = 2 * BAND; depth < usual - BAND; depth++) {
-    const odd = witnesses.filter((other) => differs(sheet, other, depth, end));
-    if (2 * odd.length <= witnesses.length) continue;
-    const settled = !differs(
-      witnesses[0],
-      witnesses.at(-1) ?? sheet,
-      depth,
-      end,
-    );
-    if (depth < STATUS_BAR * sheet.length || !settled) return usual;
-    return usual - depth < THINNEST_STRIP * sheet.length ? usual : depth;
-  }
-  return usual;
+export const ownBars = (sheets: Sheet[], index: number, usual: Bars): Bars => {
+  const [start, end] = [usual.start, usual.end].map((bar, side) => {
+    const witness = witnessFor(sheets, index, side === 1);
+    return witness ? barAgainst(sheets[index], witness, bar, side === 1) : bar;
+  });
+  return { start, end };
 };

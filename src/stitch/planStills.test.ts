@@ -61,17 +61,18 @@ describe('screenshots that overlap', () => {
     }
   });
 
-  it.each<[Fault[]]>([
-    [['button', 'pill', 'indicator', 'dark']],
-    [['wallpaper', 'noise']],
+  it.each<[PageKind, Fault[]]>([
+    ['chat', ['button', 'pill', 'indicator', 'dark']],
+    ['chat', ['wallpaper', 'noise']],
+    ['lookalike', ['ringing']],
   ])(
-    'chat with %j: whole with a wide overlap, and never wrong with a thin one',
-    async (faults) => {
+    '%s with %j: whole with a wide overlap, and never wrong with a thin one',
+    async (kind, faults) => {
       for (const seed of [1, 2, 3]) {
-        const chat = makePage('chat', seed, 2000);
+        const long = makePage(kind, seed, 2000);
         const close = [0, 210, 440, 630];
-        expectWhole((await plan(shoot(chat, close, faults))).plan, close);
-        const { cuts } = (await plan(shoot(chat, SCROLLS, faults))).plan;
+        expectWhole((await plan(shoot(long, close, faults))).plan, close);
+        const { cuts } = (await plan(shoot(long, SCROLLS, faults))).plan;
         const errors = seamErrors(
           cuts,
           cuts.map(({ source }) => SCROLLS[source]),
@@ -146,6 +147,7 @@ describe('images that do not', () => {
     ['chat', ['wallpaper', 'noise']],
     ['lookalike', []],
     ['lookalike', ['noise']],
+    ['lookalike', ['ringing']],
     ['sparse', []],
   ])('never joins %s with %j across a gap', async (kind, faults) => {
     const long = makePage(kind, 4, 6000);

@@ -14,8 +14,10 @@ const LIKENESS = 40;
 /** The closest look-alike takes most of a vote, unless they differ by no more than noise. */
 const NOISE_SQUARED = 16;
 /** Landmarks wander by a row under noise, so nearer peaks than this are one peak. */
-const PEAK_RADIUS = 3;
+const PEAK_RADIUS = 2;
 const FEWEST_VOTES = 1.5;
+/** Among more voters than this, one with many look-alikes to try votes for several of its kind. */
+const CROWD = 1000;
 
 /** The column, and roughly the greys above and below. */
 const keysOf = ({ strip: { grey }, moving }: Side): Int32Array => {
@@ -35,11 +37,13 @@ const keysOf = ({ strip: { grey }, moving }: Side): Int32Array => {
 const countVotes = (a: Side, b: Side): Float32Array => {
   const { abs } = Math;
   const heads = new Int32Array(COLUMNS << 8);
+  const sizes = new Int32Array(heads.length);
   const links = new Int32Array(a.moving.length + 1);
   const keysA = keysOf(a);
   for (let i = 0, n = keysA.length; i < n; i++) {
     links[i + 1] = heads[keysA[i]];
     heads[keysA[i]] = i + 1;
+    sizes[keysA[i]]++;
   }
   const votes = new Float32Array(a.strip.length + b.strip.length);
   const alike = new Int32Array(MOST_LOOK_ALIKES);
@@ -47,14 +51,17 @@ const countVotes = (a: Side, b: Side): Float32Array => {
   const [greyA, greyB, cellsA] = [a.strip.grey, b.strip.grey, a.moving];
   const [far, bits, zero] = [5 * COLUMNS, COLUMN_BITS, b.strip.length];
   const keysB = keysOf(b);
+  const crowded = keysB.length > CROWD;
   for (let i = 0, n = keysB.length; i < n; i++) {
+    const size = sizes[keysB[i]];
+    const weight = crowded ? (size >> 2) + 1 : 1;
+    if (size === 0 || size > MOST_LOOK_ALIKES || i % weight !== 0) continue;
     const cell = b.moving[i];
     const left = greyB[cell - 1];
     const right = greyB[cell + 1];
     let count = 0;
     let total = 0;
-    let link = heads[keysB[i]];
-    for (let tries = 0; link && tries < MOST_LOOK_ALIKES; tries++) {
+    for (let link = heads[keysB[i]]; link !== 0;) {
       const other = cellsA[link - 1];
       link = links[link];
       const beside =
@@ -69,9 +76,8 @@ const countVotes = (a: Side, b: Side): Float32Array => {
       total += likeness[count];
       alike[count++] = (other - cell) >> bits;
     }
-    if (link) continue;
     for (let k = 0; k < count; k++)
-      votes[alike[k] + zero] += likeness[k] / total;
+      votes[alike[k] + zero] += (weight * likeness[k]) / total;
   }
   return votes;
 };

@@ -4,7 +4,7 @@ import { COLUMNS, RIM } from './grid';
 import type { Strip } from './strip';
 
 /** Enough landmarks to place a shift within a tenth of a row. */
-const SAMPLE = 300;
+const SAMPLE = 200;
 /** A landmark that is further off than this is covered, and more error says nothing more. */
 const WORST_ERROR = 40;
 const SEARCH = [0, -1, 1, -2, 2];

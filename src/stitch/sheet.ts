@@ -19,6 +19,8 @@ export interface Sheet {
   bands: Uint8Array;
   /** For how many seconds the screen was seen to stay like this. Still frames are the sharpest. */
   held: number;
+  /** The whole strip, kept near the ends of the page, where the bars must be found to the row. */
+  strip?: Strip;
 }
 
 export const bottomOf = (sheet: Sheet): number => sheet.top + sheet.length;
@@ -47,11 +49,12 @@ export const distanceFrom = (
 const EVEN_BYTES = 0x00ff00ff;
 
 export const toSheet = (
-  { grey, length, ground }: Strip,
+  strip: Strip,
   id: number,
   top: number,
   held: number,
 ): Sheet => {
+  const { grey, length, ground } = strip;
   const firstBand = Math.ceil(top / BAND);
   const bandCount = Math.max(0, Math.floor((top + length) / BAND) - firstBand);
   // Four cells to a word, summed two at a time in its halves.
@@ -75,5 +78,5 @@ export const toSheet = (
     }
   }
   const bands = new Uint8Array(means.buffer);
-  return { id, top, length, ground, firstBand, bandCount, bands, held };
+  return { id, top, length, ground, firstBand, bandCount, bands, held, strip };
 };

@@ -3,6 +3,7 @@ import { COLUMNS, GRAIN, RIM, USUAL_BAR } from './grid';
 import type { Pace } from './pacer';
 import { proposeShifts } from './proposeShifts';
 import { refineShift } from './refineShift';
+import { softError } from './softError';
 import { weighShift, type Evidence } from './weighShift';
 
 /** One for each row of a list that could be on screen, in both directions. */
@@ -26,7 +27,6 @@ const errorsUnder = ({ a, b, screen }: Changes, shift: number): Int16Array => {
   const { abs } = Math;
   const [ours, theirs, row] = [b.strip.grey, a.strip.grey, COLUMNS];
   const offset = Math.floor(shift) * row;
-  const blend = shift - Math.floor(shift);
   const first = Math.max(RIM, Math.round(USUAL_BAR * screen)) * row;
   const end = screen * row - first;
   const errors = new Int16Array(b.moving.length).fill(UNSEEN);
@@ -34,18 +34,7 @@ const errorsUnder = ({ a, b, screen }: Changes, shift: number): Int16Array => {
     const cell = b.moving[i];
     const there = cell + offset;
     if (cell < first || cell >= end || there < first || there >= end) continue;
-    // Each difference is averaged with its neighbours, because scaling blurs every row differently.
-    let [error, before, last] = [0, 0, 0];
-    for (let step = -3; step <= 3; step++) {
-      const at = there + step * row;
-      const off =
-        theirs[at] +
-        blend * (theirs[at + row] - theirs[at]) -
-        ours[cell + step * row];
-      if (step >= -1 && step & 1) error += abs(before + 2 * last + off) / 4;
-      before = last;
-      last = off;
-    }
+    const error = softError(ours, theirs, cell, shift);
     const hidden =
       error > TELLING &&
       abs(theirs[there] - a.strip.ground) > GRAIN &&
@@ -89,13 +78,13 @@ export const tellRowsApart = async (
   const { a, b, screen } = changes;
   const proposals = proposeShifts(a, b, MOST_SHIFTS);
   if (proposals.length === 0) return undefined;
-  const shifts = [{ shift: 0, errors: errorsUnder(changes, 0) }];
+  const shifts = [{ shift: 0, votes: 0, errors: errorsUnder(changes, 0) }];
   for (const { shift: rough, votes } of proposals) {
     if (votes < VOTE_SHARE * proposals[0].votes) break;
     if (Math.abs(rough) > FURTHEST * screen) continue;
     await pace();
     const shift = refineShift(a.strip, b, rough);
-    shifts.push({ shift, errors: errorsUnder(changes, shift) });
+    shifts.push({ shift, votes, errors: errorsUnder(changes, shift) });
   }
   const winner = shifts.reduce((best, other) => {
     const { wins, losses } = duel(best.errors, other.errors);
@@ -108,5 +97,5 @@ export const tellRowsApart = async (
     const { wins, losses, neither } = duel(winner.errors, other.errors);
     if (wins < FEWEST_WINS + MARGIN * (losses + neither)) return undefined;
   }
-  return weighShift(changes, winner.shift);
+  return weighShift(changes, winner);
 };

@@ -1,6 +1,7 @@
 import { BIN_BITS, checkLandmarks, type Tally } from './checkLandmarks';
 import type { Changes } from './findChanges';
 import { DEEPEST_BAR, USUAL_BAR } from './grid';
+import type { Proposal } from './proposeShifts';
 
 /** The case for and against one shift. */
 export interface Evidence {
@@ -12,6 +13,10 @@ export interface Evidence {
   support: number;
   /** The weight of those that are not, and that no bar explains. */
   misses: number;
+  /** The votes that proposed it: about half its hits, counting only detail that has no look-alike. */
+  votes: number;
+  /** Whether the counts are estimates, from some of the landmarks. */
+  sampled: boolean;
   /** Hits that are further off than this pair's noise: a different digit, say. */
   flaws: number;
   /** How many columns and bins of rows hold hits. A lone rule or icon matches anywhere. */
@@ -83,18 +88,36 @@ const countFlaws = (tallies: Tally[], from: number, to: number): number => {
 const countBits = (bits: number): number =>
   (bits >>> 0).toString(2).replace(/0/g, '').length;
 
-export const weighShift = (changes: Changes, shift: number): Evidence => {
+export const weighShift = (
+  changes: Changes,
+  { shift, votes }: Proposal,
+  stride = 1,
+): Evidence => {
   const { a, b, screen } = changes;
   const [upper, lower] = shift < 0 ? [b, a] : [a, b];
   const down = Math.abs(shift);
   const upperEnd = upper.strip.length - down;
   const binOf = (row: number): number => Math.max(0, row) >> BIN_BITS;
   const count = binOf(Math.min(lower.strip.length, upperEnd)) + 1;
-  const ofLower = checkLandmarks(lower, upper.strip, down, true, count);
-  const ofUpper = checkLandmarks(upper, lower.strip, -down, false, count);
-  const hits = ofLower.hits.map((n, bin) => n + ofUpper.hits[bin]);
-  const support = ofLower.support.map((n, bin) => n + ofUpper.support[bin]);
-  const misses = ofLower.misses.map((n, bin) => n + ofUpper.misses[bin]);
+  const ofLower = checkLandmarks(lower, upper.strip, down, true, count, stride);
+  const ofUpper = checkLandmarks(
+    upper,
+    lower.strip,
+    -down,
+    false,
+    count,
+    stride,
+  );
+  const hits = new Int32Array(count);
+  const support = new Float32Array(count);
+  const misses = new Float32Array(count);
+  const gains = new Float32Array(count);
+  for (let bin = 0; bin < count; bin++) {
+    hits[bin] = ofLower.hits[bin] + ofUpper.hits[bin];
+    support[bin] = ofLower.support[bin] + ofUpper.support[bin];
+    misses[bin] = ofLower.misses[bin] + ofUpper.misses[bin];
+    gains[bin] = support[bin] - MISS_WEIGHT * misses[bin];
+  }
 
   // The shared rows begin under the lower strip's top bar and end under the upper one's bottom bar.
   const head = (bar: number): number =>
@@ -106,11 +129,7 @@ export const weighShift = (changes: Changes, shift: number): Evidence => {
         upperEnd - screen * Math.max(bar, 1 - changes.to + bar - USUAL_BAR),
       ),
     );
-  const [from, to] = bestRun(
-    support.map((n, bin) => n - MISS_WEIGHT * misses[bin]),
-    head(DEEPEST_BAR),
-    tail(DEEPEST_BAR),
-  );
+  const [from, to] = bestRun(gains, head(DEEPEST_BAR), tail(DEEPEST_BAR));
   const strays =
     sum(ofLower.misses, head(USUAL_BAR), from) +
     sum(ofUpper.misses, to, tail(USUAL_BAR));
@@ -125,10 +144,12 @@ export const weighShift = (changes: Changes, shift: number): Evidence => {
   for (let bin = from; bin < to; bin++) if (hits[bin] > 0) filled.push(bin);
   return {
     shift,
+    votes,
+    sampled: stride > 1,
     hits: sum(hits, from, to),
     support: sum(support, from, to),
     misses: sum(misses, coreFrom, coreTo) + STRAY_WEIGHT * strays,
-    flaws: countFlaws([ofLower, ofUpper], coreFrom, coreTo),
+    flaws: stride * countFlaws([ofLower, ofUpper], coreFrom, coreTo),
     columns: countBits(ofLower.columns | ofUpper.columns),
     astray: ofLower.astray,
     byBin: { support: window(support), misses: window(misses) },

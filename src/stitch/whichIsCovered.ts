@@ -2,6 +2,7 @@ import { COLUMNS, GRAIN, isOuter } from './grid';
 import { distanceFrom, type Sheet } from './sheet';
 
 const MID_GREY = 128;
+const FAR_FROM_GREY = 64;
 
 const cellOf = ({ firstBand }: Sheet, band: number, column: number): number =>
   (band - firstBand) * COLUMNS + column;
@@ -40,8 +41,12 @@ export const whichIsCovered = (
   if (!isOuter(column))
     return staysPut(sheets, upper, inA) - staysPut(sheets, lower, inB);
   // Indicators are grey or see-through, so they dull light and dark pages alike.
-  const duller = Math.sign(
-    Math.abs(b.bands[inB] - MID_GREY) - Math.abs(a.bands[inA] - MID_GREY),
+  const [ofA, ofB] = [a.bands[inA], b.bands[inB]].map((grey) =>
+    Math.abs(grey - MID_GREY),
   );
+  // On a page that is itself near that grey, they may do either.
+  const duller =
+    Math.sign(ofB - ofA) *
+    Math.min(1, (Math.max(ofA, ofB) / FAR_FROM_GREY) ** 2);
   return 0.7 * duller + 0.5 * (standsOut(a, inA) - standsOut(b, inB));
 };

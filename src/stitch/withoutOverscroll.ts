@@ -1,10 +1,8 @@
-import { COLUMNS, GRAIN, isOuter } from './grid';
+import { COLUMNS, GRAIN, isOuter, LONGEST_PULL } from './grid';
 import { BAND, bottomOf, distanceFrom, type Sheet } from './sheet';
 import type { Track } from './Track';
 import type { Bars } from './types';
 
-/** A rubber band gives at most about this share of the screen. */
-const LONGEST_PULL = 0.45;
 /** Android stretches the page instead, which passes for a scroll of up to this share. */
 const LONGEST_STRETCH = 0.015;
 
@@ -39,7 +37,7 @@ const isEmpty = (
 
 /** The place that the page sprang back to from one end, if it was pulled past it. */
 const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
-  const { sheets, length, since, current } = track;
+  const { sheets, length, current } = track;
   const extreme = atEnd ? track.lowest : track.highest;
   const pulled = sheets.find(({ top }) => top === extreme);
   // A recording that opens or closes there shows the page at rest.
@@ -58,9 +56,7 @@ const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
     return isEmpty(pulled, from, to, others.slice(0, WALLPAPER_WITNESSES));
   };
   const rests = sheets
-    .filter(
-      (sheet) => sheet.held > 0 || sheet.id === since || sheet === current,
-    )
+    .filter((sheet) => sheet.held > 0 || sheet.top === 0 || sheet === current)
     .filter(
       (sheet) => pullOf(sheet) > 0 && pullOf(sheet) < LONGEST_PULL * length,
     )

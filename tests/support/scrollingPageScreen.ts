@@ -2,6 +2,7 @@ import {
   blank,
   fill,
   GROUND,
+  makePage,
   randomFrom,
   unitOf,
   waves,
@@ -22,6 +23,7 @@ export type Fault =
   | 'video'
   | 'keyboard'
   | 'noise'
+  | 'ringing'
   | 'dark';
 
 /** In units. */
@@ -66,6 +68,23 @@ const drawPage = (
         grey[y * width + x] = waves(x, row + seconds * 23.7 * unit, unit, 2);
       else if (grey[y * width + x] === GROUND)
         grey[y * width + x] = waves(x, y, unit, 1);
+    }
+  }
+};
+
+/** Drops the finest detail from each block of eight rows, as compression does, so that edges ring. */
+const ring = ({ width, height, grey }: Picture): void => {
+  const finest = [0.1, -0.28, 0.42, -0.49, 0.49, -0.42, 0.28, -0.1];
+  for (let y = 0; y + finest.length <= height; y += finest.length) {
+    for (let at = y * width; at < (y + 1) * width; at++) {
+      let amount = 0;
+      for (let i = 0; i < finest.length; i++)
+        amount += finest[i] * grey[at + i * width];
+      for (let i = 0; i < finest.length; i++)
+        grey[at + i * width] = Math.max(
+          0,
+          Math.min(255, grey[at + i * width] - amount * finest[i]),
+        );
     }
   }
 };
@@ -128,11 +147,23 @@ export const drawScreen = (
     panel(4, 16 * unit, 120, 36);
   if (has('dark'))
     for (let i = 0; i < grey.length; i++) grey[i] = 255 - grey[i];
+  if (has('ringing')) ring(screen);
   if (has('noise')) {
     const random = randomFrom(Math.round(seconds * 60) + scroll);
     for (let i = 0; i < grey.length; i++)
       grey[i] = Math.min(255, Math.max(0, grey[i] + (random() - 0.5) * 10));
   }
+  return screen;
+};
+
+/** Lays a keyboard or a sheet over `screen`, from row `from` to its foot. It keeps its look as it slides. */
+export const slideOver = (screen: Picture, from: number): Picture => {
+  const sheet = makePage('article', 77, screen.height, screen.width);
+  const rows = sheet.grey.subarray(0, (screen.height - from) * screen.width);
+  screen.grey.set(
+    rows.map((grey) => 180 - grey / 2),
+    from * screen.width,
+  );
   return screen;
 };
 
