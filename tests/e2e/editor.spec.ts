@@ -158,3 +158,18 @@ test('the preview has no hairline at a seam, at any zoom', async ({ page }) => {
     }).toPass({ timeout: 10_000 });
   }
 });
+
+test('a phone on its side has the controls beside the image', async ({
+  page,
+}) => {
+  await startProject(page, (await makeScreenshots({ count: 2 })).shots);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await choose(page, 'Border');
+  const image = await page.getByTestId('canvas').boundingBox();
+  const slider = await page
+    .getByRole('slider', { name: 'Corners' })
+    .boundingBox();
+  expect(image.height).toBeGreaterThan(250);
+  expect(slider.x).toBeGreaterThan(image.x + image.width);
+  await expect(page.getByRole('tab', { name: 'Redact' })).toBeInViewport();
+});

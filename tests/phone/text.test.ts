@@ -3,6 +3,7 @@ import { Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 import { decode, makePlain } from '../support/screenshots';
 import { makeTextChat } from '../support/textChat';
+import { breakDisk } from './disk';
 import { clipboard } from './doubles/expo-clipboard';
 import { extras } from './doubles/nativeModule';
 import { webPage } from './doubles/react-native-webview';
@@ -86,5 +87,16 @@ test('names the cause when the engine fails', async () => {
     return new Promise(() => {});
   });
   await screen.findByText(/ran out of memory/);
+  await expectNothingLeft();
+});
+
+test('says when the disk is full, and leaves nothing', async () => {
+  await launch('/tools/text');
+  phone.taps = [await makePlain('#ffffff')];
+  // The one good write is the picker's own copy.
+  const mend = breakDisk('full', 1);
+  await press('Library');
+  await screen.findByText('Not enough space');
+  expect(mend()).toBe(true);
   await expectNothingLeft();
 });
