@@ -9,10 +9,8 @@ import { doubtOf } from './judgeShifts';
 import { judgeStep, type Span, type Step } from './judgeStep';
 import type { Pace } from './pacer';
 import { otherAxis } from './strip';
-import { Track } from './Track';
+import { SHORTEST_STAY, Track } from './Track';
 
-/** A screen that never scrolled and stood for less than this, in seconds, was a transition. */
-const SHORTEST_STAY = 0.4;
 /** One frame at 24 a second. */
 const LONGEST_FRAME = 0.042;
 /** With a shift less doubtful than this in one direction, the other is not tried. */
@@ -63,6 +61,7 @@ export class Follower {
       canSplit,
       speed: this.speed,
       wholeRows: this.track.wholeRows,
+      atEnd: this.track.isAtEnd(this.speed),
       viewport: this.viewport,
       animated: this.animated,
     };

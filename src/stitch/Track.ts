@@ -18,6 +18,9 @@ const MOVES_TO_TELL = 5;
 /** Less travel than this share of a screen is a nudge. */
 const SMALLEST_SCROLL = 0.02;
 
+/** A screen that showed for less than this, in seconds, was a transition. */
+export const SHORTEST_STAY = 0.4;
+
 /** An unbroken stretch of a recording, in which every frame's place on the page is known. */
 export class Track {
   readonly axis: Axis;
@@ -71,6 +74,11 @@ export class Track {
     return (longest?.held > 0 && longest.strip) || this.strip;
   }
 
+  /** Whether the page is further than it has been before, in the direction of `speed`. */
+  isAtEnd(speed: number): boolean {
+    return this.current.top === (speed > 0 ? this.lowest : this.highest);
+  }
+
   get wholeRows(): boolean {
     return this.moves >= MOVES_TO_TELL && this.fractions < this.moves / 10;
   }
@@ -93,13 +101,12 @@ export class Track {
   /** The screen turned into something else, and may have begun to in the latest frame. */
   interrupt(): void {
     this.interrupted = true;
-    const { top } = this.current;
-    const alike = this.sheets.filter((sheet) => sheet.top === top);
-    if (this.passing && alike.length > 1) this.dropCurrent();
+    this.dropPassing();
   }
 
   move(changes: Changes, seconds: number, evidence: Evidence): void {
     const { strip } = changes.b;
+    this.dropPassing();
     this.anchor = anchorOf(changes, evidence.shift);
     this.passing = false;
     if (this.moves++ < BAR_MOVES) {
@@ -111,6 +118,12 @@ export class Track {
     const scaled = this.fractions > this.moves / 4;
     this.position += scaled ? evidence.shift : whole;
     this.keep(strip, seconds, 0);
+  }
+
+  private dropPassing(): void {
+    const { top } = this.current;
+    const alike = this.sheets.filter((sheet) => sheet.top === top);
+    if (this.passing && alike.length > 1) this.dropCurrent();
   }
 
   private dropCurrent(): void {

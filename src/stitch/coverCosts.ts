@@ -19,8 +19,8 @@ export interface Costs {
 const MOST_CELLS = 3;
 /** Far above any conflict, and rising with depth, so that a bar shows only where nothing else can. */
 const IN_A_BAR = 50;
-/** What only one sheet seems to have for a bar may be a picture that had not loaded in the other. */
-const IN_ITS_OWN_BAR = 12;
+/** Where a sheet's own bar and the usual one differ. Either may be wrong, so it is a last resort. */
+const PERHAPS_IN_A_BAR = { own: 16, usual: 10 };
 /** Pills, buttons and shadows gather in this share of the page next to each bar. */
 const FRINGE = 0.2;
 const IN_THE_FRINGE = 0.2;
@@ -46,9 +46,11 @@ const costOfPlace = (
   usual: Bars,
 ): number => {
   const inset = insetOf(sheet, band, own);
-  if (inset >= 0) return IN_THE_FRINGE * Math.max(0, 1 - inset / FRINGE);
   const inUsual = insetOf(sheet, band, usual);
-  return inUsual < 0 ? IN_A_BAR * (1 - inUsual) : IN_ITS_OWN_BAR;
+  if (inset < 0 && inUsual < 0) return IN_A_BAR * (1 - inUsual);
+  if (inset < 0) return PERHAPS_IN_A_BAR.own;
+  if (inUsual < 0) return PERHAPS_IN_A_BAR.usual;
+  return IN_THE_FRINGE * Math.max(0, 1 - inset / FRINGE);
 };
 
 interface Ledger extends Costs {

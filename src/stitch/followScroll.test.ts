@@ -79,6 +79,22 @@ describe('other screens', () => {
     expect(times.slice(-2).map(jumping.scrollAt)).toEqual([900, END]);
   });
 
+  it('keeps a last screen that the page jumped to while its bars were away', async () => {
+    const jumping = record(article, [
+      [0.3, 0],
+      [2, 900],
+      [2.5, 900],
+      [2.501, END],
+    ]);
+    const { cuts, times } = await plan((seconds) => {
+      const { width, grey } = jumping.draw(seconds);
+      const bare = grey.subarray(top * width, -bottom * width);
+      return { width, height: height - top - bottom, grey: bare };
+    });
+    expect(cuts.at(-1)?.seam).toBe('doubtful');
+    expect(times.slice(-2).map(jumping.scrollAt)).toEqual([900, END]);
+  });
+
   it.each<[Fault[]]>([[['noise']], [['video']]])(
     'finds no scroll in a still page with %j, in few reads',
     async (faults) => {

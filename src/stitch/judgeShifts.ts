@@ -40,8 +40,8 @@ export const EXPECTED: Standard = {
 /** For a search among screens that mostly do not overlap, where chance has many tries. */
 export const SEARCHED: Standard = {
   sliver: { overlap: 0.45, hits: 150, bins: 6 },
-  ample: 400,
-  lookAlikeMargin: 8,
+  ample: 600,
+  lookAlikeMargin: 12,
 };
 
 /** A thin overlap of a chat can be one repeated bubble, which only its time gives away. */
@@ -52,6 +52,7 @@ const onBackdrop = ({ hits, bins }: Evidence): number =>
   0.08 + hits / 2500 + bins / 250;
 /** Detail that has no look-alike seldom matches by chance, so it makes up for a date or a button. */
 const DOUBT_A_VOTE = 1 / 800;
+const MOST_EARNED = 0.15;
 /** Unless it is all in this share of the screen: a short reply may be sent twice. */
 const ONE_BUBBLE = 0.135;
 const MOST_DOUBT = 0.35;
@@ -67,7 +68,10 @@ const doubtAllowed = (
   if (thin && (hits < sliver.hits || bins < sliver.bins)) return 0;
   const usual = (backdrop ? onBackdrop : onPlain)(evidence);
   const earned = to - from > ONE_BUBBLE * screen ? votes * DOUBT_A_VOTE : 0;
-  return Math.min(MOST_DOUBT, usual + earned);
+  return Math.min(
+    MOST_DOUBT,
+    Math.max(usual, Math.min(usual + earned, MOST_EARNED)),
+  );
 };
 
 /** How many times as doubtful as the winner its rivals must be. */
@@ -98,10 +102,10 @@ const rivals = (
 };
 
 /** One avatar or one repeated reply is no rival to a good match with this many times its evidence. */
-const DWARFED = { times: 3, doubt: 0.05 };
+const DWARFED = { hits: 400, times: 3, doubt: 0.05 };
 
 const dwarfs = (large: Evidence, small: Evidence): boolean =>
-  small.hits < SEARCHED.ample &&
+  small.hits < DWARFED.hits &&
   large.hits > DWARFED.times * small.hits &&
   large.votes > Math.max(AMPLE_VOTES, DWARFED.times * small.votes) &&
   doubtOf(large) < DWARFED.doubt + 1.5 * doubtOf(small) &&
