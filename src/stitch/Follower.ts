@@ -198,7 +198,7 @@ export class Follower {
   /** Other pages that the screen may go back to, latest first. */
   private recent(): Track[] {
     return this.tracks
-      .filter((track) => track !== this.track && track.scrolled)
+      .filter((track) => track !== this.track && track.scrolled && track.lasted)
       .slice(-PAGES_RECALLED)
       .reverse();
   }

@@ -64,6 +64,11 @@ export class Track {
     return (this.lowest - this.highest) / this.length;
   }
 
+  /** Whether it lasted longer than a transition does. */
+  get lasted(): boolean {
+    return this.current.id - this.since >= SHORTEST_STAY;
+  }
+
   get scrolled(): boolean {
     return this.travel >= SMALLEST_SCROLL;
   }

@@ -1,7 +1,7 @@
 import type { Axis } from '@/helpers/geometry';
 import { barsOf } from './barVotes';
 import { sharesBars } from './sharesBars';
-import { SHORTEST_STAY, type Track } from './Track';
+import type { Track } from './Track';
 
 /** A panel or an app that slides in travels less than this many screens; a page that is read, more. */
 const DELIBERATE_TRAVEL = 1;
@@ -40,7 +40,7 @@ export const chooseTracks = (all: Track[]): Track[] => {
   const belongs = (track: Track): boolean =>
     track === main ||
     track.travel >= DELIBERATE_TRAVEL ||
-    (track.current.id - track.since >= SHORTEST_STAY &&
+    (track.lasted &&
       ((track.travel > TALLEST_SHEET && barsOf(track.votes).start > 0) ||
         [main.face, main.opening].some((one) => sharesBars(track.face, one)) ||
         jumps(main, track) ||

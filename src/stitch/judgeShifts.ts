@@ -39,7 +39,7 @@ export const EXPECTED: Standard = {
 };
 /** For a search among screens that mostly do not overlap, where chance has many tries. */
 export const SEARCHED: Standard = {
-  sliver: { overlap: 0.45, hits: 150, bins: 6 },
+  sliver: { overlap: 0.6, hits: 150, bins: 6 },
   ample: 600,
   lookAlikeMargin: 12,
 };
