@@ -20,11 +20,13 @@ export async function* decodeFrames(
       ? []
       : ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', seconds];
   const graph = `[0:V:0]select='gte(pts,${probe.stamps[first]})',${filters}`;
+  // Threads pay for themselves only on whole frames.
+  const threads = codec === 'bmp' ? [] : ['-filter_complex_threads', '1'];
   const ffmpeg = spawn(
     'ffmpeg',
     [
       ...['-v', 'error', '-nostdin', '-copyts', ...seek, ...probe.input],
-      ...['-filter_complex', graph, '-filter_complex_threads', '1', '-an'],
+      ...['-filter_complex', graph, ...threads, '-an'],
       ...['-vsync', 'passthrough', '-c:v', codec, '-f', 'rawvideo', 'pipe:1'],
     ],
     { stdio: ['ignore', 'pipe', 'pipe'] },
