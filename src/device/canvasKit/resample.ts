@@ -1,5 +1,5 @@
 // CanvasKit's software drawing takes about 100 ns a pixel for anything but a straight copy of an
-// opaque image. A loop made for the job takes 1 to 4, so resizing is done here.
+// opaque image. A loop made for the job takes 2 to 10, so resizing is done here.
 import type { SkImage } from '@shopify/react-native-skia';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { averageAreas } from '@/device/canvasKit/averageAreas';
