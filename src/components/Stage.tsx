@@ -1,19 +1,12 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import {
-  Canvas,
-  Group,
-  Picture,
-  useCanvasRef,
-} from '@shopify/react-native-skia';
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GestureType } from 'react-native-gesture-handler';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useDerivedValue } from 'react-native-reanimated';
 import { Wheel } from '@/components/Wheel';
-import { forgetSkiaView } from '@/device/forgetSkiaView';
 import type { Staged } from '@/hooks/useStagePicture';
 import { useStagePicture } from '@/hooks/useStagePicture';
 import { useViewportGestures } from '@/hooks/useViewportGestures';
@@ -40,11 +33,6 @@ export const Stage = ({
     const { x, y, zoom } = camera.get();
     return [{ translateX: x }, { translateY: y }, { scale: zoom }];
   });
-  const view = useCanvasRef();
-  useEffect(
-    () => (view.current ? forgetSkiaView(view.current) : undefined),
-    [view],
-  );
   const scrolling = useViewportGestures(viewport, fingersToScroll);
 
   return (
@@ -58,7 +46,7 @@ export const Stage = ({
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
-          <Canvas ref={view} colorSpace="srgb" style={StyleSheet.absoluteFill}>
+          <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
             <Group transform={transform}>
               <Picture picture={picture} />
               {stroke && <Picture picture={stroke} />}

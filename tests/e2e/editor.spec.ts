@@ -159,6 +159,35 @@ test('the preview has no hairline at a seam, at any zoom', async ({ page }) => {
   }
 });
 
+test('the preview keeps its colours and one graphics context through resizes, and frees it', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await button(page, 'New from photos').waitFor();
+  await page.evaluate(() => {
+    const make = CanvasKit.MakeWebGLContext.bind(CanvasKit);
+    window.made = [];
+    CanvasKit.MakeWebGLContext = (handle) =>
+      window.made[window.made.push(make(handle)) - 1];
+  });
+  const freed = () =>
+    page.evaluate(() => window.made.map((context) => context.isDeleted()));
+  const orange = await makePlain('#c86432', 400, 900);
+  await pick(page, 'New from photos', [orange, orange]);
+  for (const height of [700, 640]) {
+    await page.setViewportSize({ width: 390, height });
+    await expect(async () => {
+      const preview = await decode(
+        await page.getByTestId('canvas').screenshot(),
+      );
+      expect(colourAt(preview, preview.width / 2, 150)).toEqual([200, 100, 50]);
+    }).toPass({ timeout: 10_000 });
+  }
+  expect(await freed()).toEqual([false]);
+  await page.goBack();
+  await expect.poll(freed).toEqual([true]);
+});
+
 test('a phone on its side has the controls beside the image', async ({
   page,
 }) => {
