@@ -1,6 +1,6 @@
 import type { Costs } from './coverCosts';
 import type { Pace } from './pacer';
-import { BAND, bottomOf, type Sheet } from './sheet';
+import { BAND, bottomOf, type Ends, type Sheet } from './sheet';
 
 /** The page rows that are taken from one sheet. */
 export interface Piece {
@@ -35,22 +35,23 @@ const piecesOf = (sheets: Sheet[], last: Path): Piece[] => {
 };
 
 /**
- * The cheapest cover of the page that opens with the first sheet and closes with `last`: a shortest
+ * The cheapest cover of the page that opens and closes with `ends`: a shortest
  * path over the bands, where changing sheet costs a seam. `sheets` are in page order.
  */
 export const chooseRows = async (
   sheets: Sheet[],
   costs: Costs[],
-  last: number,
+  ends: Ends,
   pace: Pace,
 ): Promise<Piece[]> => {
   const totals = new Float64Array(sheets.length).fill(Infinity);
   const paths = sheets.map((_, sheet): Path => ({ sheet, since: 0 }));
   const endOf = (sheet: Sheet): number => sheet.firstBand + sheet.bandCount;
-  totals[0] = 0;
+  const first = sheets.indexOf(ends.first);
+  totals[first] = 0;
   let [oldest, newest] = [0, 0];
-  let [bestTotal, bestPath] = [Infinity, paths[0]];
-  for (let band = sheets[0].firstBand; band < endOf(sheets[last]); band++) {
+  let [bestTotal, bestPath] = [Infinity, paths[first]];
+  for (let band = ends.first.firstBand; band < endOf(ends.last); band++) {
     while (newest < sheets.length && sheets[newest].firstBand <= band) newest++;
     while (endOf(sheets[oldest]) <= band) oldest++;
     const leaving = bestTotal + SEAM;
@@ -73,5 +74,5 @@ export const chooseRows = async (
     }
     if (band % BANDS_A_STEP === 0) await pace();
   }
-  return piecesOf(sheets, paths[last]);
+  return piecesOf(sheets, paths[sheets.indexOf(ends.last)]);
 };

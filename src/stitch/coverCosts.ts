@@ -3,7 +3,7 @@ import { findConflicts, type Conflicts } from './findConflicts';
 import { isOuter } from './grid';
 import { ownBars } from './ownBars';
 import type { Pace } from './pacer';
-import { BAND, bottomOf, rowOf, type Sheet } from './sheet';
+import { BAND, bottomOf, rowOf, type Ends, type Sheet } from './sheet';
 import { whichIsCovered } from './whichIsCovered';
 import type { Bars } from './types';
 
@@ -103,6 +103,7 @@ const shareBlame = (
  */
 export const coverCosts = async (
   sheets: Sheet[],
+  ends: Ends,
   usual: Bars,
   pace: Pace,
 ): Promise<Costs[]> => {
@@ -120,8 +121,7 @@ export const coverCosts = async (
     shareBlame(sheets, ledgers, conflicts, bars);
     await pace();
   }
-  const { top } = sheets[0];
-  const bottom = Math.max(...sheets.map(bottomOf));
+  const [top, bottom] = [ends.first.top, bottomOf(ends.last)];
   for (const [index, sheet] of sheets.entries()) {
     const { show, unrest, witnesses } = ledgers[index];
     // Squared, so that one witness among several who disagrees costs next to nothing.

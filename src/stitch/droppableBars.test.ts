@@ -1,11 +1,16 @@
 import { expect, it } from 'vitest';
 import { unattended } from '@/helpers/job';
-import type { Picture } from '../../tests/support/scrollingPage';
+import {
+  fill,
+  type PageKind,
+  type Picture,
+} from '../../tests/support/scrollingPage';
 import {
   article,
   bottom,
   height,
   MOVES,
+  pageOf,
   plan,
   record,
   top,
@@ -15,7 +20,11 @@ import {
   slideOver,
   type Fault,
 } from '../../tests/support/scrollingPageScreen';
-import { joined, stillOf } from '../../tests/support/scrollingPageSources';
+import {
+  cropped,
+  joined,
+  stillOf,
+} from '../../tests/support/scrollingPageSources';
 import { planStills } from './planStills';
 
 const { width } = article;
@@ -25,11 +34,6 @@ const shoot = (faults: Fault[] = []) =>
   SCROLLS.map((scroll, i) => drawScreen(article, scroll, i, faults));
 const lineUp = async (shots: Picture[]) =>
   (await planStills(shots.map(stillOf), 'vertical', unattended)).plan;
-const cropped = (shot: Picture, start: number, end: number) => ({
-  width,
-  height: height - start - end,
-  grey: shot.grey.subarray(start * width, (height - end) * width),
-});
 
 it.each<[Fault[]]>([
   [['pinnedTabs']],
@@ -45,6 +49,25 @@ it.each<[Fault[]]>([
     expect(bars.start).toBeGreaterThan(0.75 * top);
     expect(bars.end).toBe(bottom);
   }
+});
+
+it.each<[PageKind, Fault[]]>([
+  ['chat', ['wallpaper']],
+  ['sparse', ['button', 'pill']],
+])('drops exactly the bars of %s with %j', async (kind, faults) => {
+  for (const seed of [1, 3]) {
+    const page = pageOf(kind, seed);
+    const shots = [0, 170, 330].map((scroll, i) =>
+      drawScreen(page, scroll + 37 * seed, i, faults),
+    );
+    expect((await lineUp(shots)).bars).toEqual({ start: top, end: bottom });
+  }
+});
+
+it('drops the hairline that closes a bar', async () => {
+  const shots = shoot();
+  for (const shot of shots) fill(shot, 0, top - 3, width, 3, 180);
+  expect((await lineUp(shots)).bars.start).toBe(top);
 });
 
 it('drops nothing from an end whose bar was cropped off', async () => {

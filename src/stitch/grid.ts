@@ -6,6 +6,12 @@ export const COLUMNS = 1 << COLUMN_BITS;
 export const isOuter = (column: number): boolean =>
   column === 0 || column === COLUMNS - 1;
 
+/** More columns than a button or a date takes. */
+export const WIDE = COLUMNS / 3;
+
+/** An edge that crosses this many columns is a bar's own border. */
+export const WHOLE_BREADTH = COLUMNS - 4;
+
 /** Rows at each end of a strip that hold no landmark, so that its neighbours can always be read. */
 export const RIM = 6;
 

@@ -2,7 +2,7 @@ import { chooseRows, type Piece } from './chooseRows';
 import { coverCosts } from './coverCosts';
 import { droppableBars } from './droppableBars';
 import type { Pace } from './pacer';
-import { bottomOf, type Sheet } from './sheet';
+import { bottomOf, type Ends, type Sheet } from './sheet';
 import type { Bars, Cut } from './types';
 
 /** One unbroken stretch of page. */
@@ -15,23 +15,28 @@ export interface SheetCut extends Cut {
   id: number;
 }
 
+/** `sheets` are in page order. */
+const furthestOf = (sheets: Sheet[]): Ends => ({
+  first: sheets[0],
+  last: sheets.reduce((best, sheet) =>
+    bottomOf(sheet) > bottomOf(best) ? sheet : best,
+  ),
+});
+
 /** Chooses which sheet shows each row. `usual` is what the bars hide in most sheets. */
 export const layOutPage = async (
   unordered: Sheet[],
   usual: Bars,
   pace: Pace,
+  given?: Ends,
 ): Promise<Page> => {
   const sheets = [...unordered].sort(
     (a, b) => a.top - b.top || b.held - a.held || a.id - b.id,
   );
-  const last = sheets.reduce(
-    (best, sheet, index) =>
-      bottomOf(sheet) > bottomOf(sheets[best]) ? index : best,
-    0,
-  );
-  const costs = await coverCosts(sheets, usual, pace);
-  const pieces = await chooseRows(sheets, costs, last, pace);
-  const { start, end } = droppableBars(sheets[0], sheets[last], sheets, usual);
+  const ends = given ?? furthestOf(sheets);
+  const costs = await coverCosts(sheets, ends, usual, pace);
+  const pieces = await chooseRows(sheets, costs, ends, pace);
+  const { start, end } = droppableBars(ends, sheets, usual);
   // Dropping the bars must leave something of the first and the last piece.
   const room = (piece: Piece): number => piece.to - piece.from - 1;
   return {

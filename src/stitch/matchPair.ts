@@ -1,7 +1,8 @@
 import type { Axis } from '@/helpers/geometry';
 import type { Job } from '@/helpers/job';
 import { chainStills } from './groupStills';
-import { layOutGroup } from './layOutGroup';
+import { sheetsOf } from './layOutGroup';
+import { layOutPage } from './layOutPage';
 import { pacerFor } from './pacer';
 import { readStills } from './readStills';
 import type { Cut, StillSource } from './types';
@@ -19,7 +20,9 @@ export const matchPair = async (
   const views = [{ axis, count: 2 }];
   const [set] = await readStills([a, b], views, pacerFor(job), job);
   const [group] = await chainStills(set, false);
-  const { pieces } = await layOutGroup(set, group);
+  if (group.moves.length === 0) return null;
+  const { sheets, usual } = await sheetsOf(set, group);
+  const { pieces } = await layOutPage(sheets, usual, set.pace);
   const lower = pieces[pieces.length - 1].sheet;
   if (lower.id !== 1) return null;
   // The best cover may go back and forth; one seam takes its first change.

@@ -1,11 +1,11 @@
-import { COLUMNS, GRAIN } from './grid';
+import { COLUMNS, GRAIN, WIDE } from './grid';
 import { BAND, bottomOf, rowOf, type Sheet } from './sheet';
 import type { Bars } from './types';
 
 /** A keyboard and the field above it take less of the screen than this. */
 const DEEPEST = 0.55;
-/** More than a button or a date. */
-const WIDE = COLUMNS / 3;
+/** An icon, in columns. */
+const NARROW = 2;
 /** About a word. */
 const FEWEST_EDGES = 6;
 /** A bar's edge may lie anywhere in a band, and cast a shadow on the next. */
@@ -44,10 +44,17 @@ const barAgainst = (
     }
     const top = rowOf(sheet, sheet.firstBand + band);
     const depth = atEnd ? sheet.length - top : top + BAND;
-    edges = Math.max(0, edges + agreeing - differing / 2);
-    if (edges === 0 && differing >= WIDE) hidden = depth;
+    // One band is no proof: a title's edge may lie just where a line's does.
+    edges = Math.max(
+      0,
+      edges + Math.min(agreeing - differing / 2, FEWEST_EDGES / 2),
+    );
+    // Where a bar has the page's own colour, only what it hides shows how far it goes.
+    const adjoins = depth <= usual + SLACK;
+    if (adjoins ? differing >= NARROW : edges === 0 && differing >= WIDE)
+      hidden = depth;
     if (edges < FEWEST_EDGES) continue;
-    if (hidden > usual + SLACK) return hidden + SLACK;
+    if (hidden > usual) return hidden + SLACK;
     return depth < usual - SLACK ? depth : usual;
   }
   return usual;

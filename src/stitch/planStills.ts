@@ -18,7 +18,7 @@ const hasMoves = (groups: Group[]): boolean =>
 
 const toPlan = async (set: StillSet, groups: Group[]): Promise<StillsPlan> => {
   const pages: Page[] = [];
-  for (const group of groups) pages.push(await layOutGroup(set, group));
+  for (const group of groups) pages.push(...(await layOutGroup(set, group)));
   // A break is worth a mark only between images that look as if they should have joined.
   const seams: Cut['seam'][] = ['untouched'];
   for (let page = 1; page < pages.length; page++) {

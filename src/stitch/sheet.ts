@@ -23,6 +23,12 @@ export interface Sheet {
   strip?: Strip;
 }
 
+/** The sheets that open and close a page. */
+export interface Ends {
+  first: Sheet;
+  last: Sheet;
+}
+
 export const bottomOf = (sheet: Sheet): number => sheet.top + sheet.length;
 
 /** The row of the image at which a band of the page begins. */

@@ -34,6 +34,16 @@ export const resized = (picture: Picture, { width, height }: Size): Picture => {
     : transposed(withHeight(transposed(tall), width));
 };
 
+export const cropped = (
+  { width, height, grey }: Picture,
+  start: number,
+  end: number,
+): Picture => ({
+  width,
+  height: height - start - end,
+  grey: grey.subarray(start * width, (height - end) * width),
+});
+
 const toPixels = ({ width, height, grey }: Picture): Pixels => {
   const words = new Uint32Array(grey.length);
   for (let i = 0; i < grey.length; i++)
