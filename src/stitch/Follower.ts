@@ -61,7 +61,6 @@ export class Follower {
       canSplit,
       speed: this.speed,
       wholeRows: this.track.wholeRows,
-      atEnd: this.track.isAtEnd(this.speed),
       viewport: this.viewport,
       animated: this.animated,
     };
@@ -153,7 +152,7 @@ export class Follower {
       this.track.stay(strip, frame.seconds, repeated ? 0 : gap);
     } else if (step.kind === 'moved') {
       this.track.move(changes, frame.seconds, step.evidence);
-      this.track.backdrop ||= step.backdrop;
+      if (step.backdrop) this.track.backdrops++;
       this.viewport = step.span;
       this.animated = undefined;
     } else if (step.kind === 'changed') {

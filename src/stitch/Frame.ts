@@ -3,6 +3,9 @@ import type { Pace } from './pacer';
 import { stripSize, toStrip, type Strip } from './strip';
 import type { FrameSource, Pixels } from './types';
 
+/** One frame at 60 a second, and a little. */
+export const FINEST_GAP = 0.02;
+
 /** One frame of a video. A strip is worked out only when it is first wanted. */
 export class Frame {
   private readonly views = new Map<Axis, Pixels | Strip>();

@@ -34,8 +34,8 @@ export class Track {
   lowest = 0;
   /** Whether it ended because the screen turned into something else. */
   interrupted = false;
-  /** Whether the page moves over a wallpaper. */
-  backdrop = false;
+  /** How many moves seemed to be over a wallpaper. */
+  backdrops = 0;
   /** Whether it is something that slid over a page which stood still, such as a keyboard. */
   floats = false;
   anchor?: Anchor;
@@ -79,9 +79,9 @@ export class Track {
     return (longest?.held > 0 && longest.strip) || this.strip;
   }
 
-  /** Whether the page is further than it has been before, in the direction of `speed`. */
-  isAtEnd(speed: number): boolean {
-    return this.current.top === (speed > 0 ? this.lowest : this.highest);
+  /** Whether the page moves over a wallpaper. Look-alike rows seem to now and then. */
+  get backdrop(): boolean {
+    return this.backdrops > this.moves / 2;
   }
 
   get wholeRows(): boolean {
@@ -125,6 +125,11 @@ export class Track {
     this.keep(strip, seconds, 0);
   }
 
+  /** Takes in a frame that was passed over. */
+  add(strip: Strip, seconds: number, top: number): void {
+    this.store(toSheet(strip, seconds, top, 0));
+  }
+
   private dropPassing(): void {
     const { top } = this.current;
     const alike = this.sheets.filter((sheet) => sheet.top === top);
@@ -136,20 +141,24 @@ export class Track {
   }
 
   private keep(strip: Strip, seconds: number, held: number): Sheet {
-    const top = Math.round(this.position);
+    this.strip = strip;
+    this.current = toSheet(strip, seconds, Math.round(this.position), held);
+    this.store(this.current);
+    return this.current;
+  }
+
+  private store(added: Sheet): void {
+    const { top } = added;
     this.highest = Math.min(this.highest, top);
     this.lowest = Math.max(this.lowest, top);
-    this.strip = strip;
-    this.current = toSheet(strip, seconds, top, held);
-    this.sheets.push(this.current);
+    this.sheets.push(added);
     this.thinOut(top);
     const reach = LONGEST_PULL * this.length;
-    this.whole = [...this.whole, this.current].filter((sheet) => {
+    this.whole = [...this.whole, added].filter((sheet) => {
       if (Math.min(sheet.top - this.highest, this.lowest - sheet.top) > reach)
         sheet.strip = undefined;
       return sheet.strip && this.sheets.includes(sheet);
     });
-    return this.current;
   }
 
   /** Keeps the best sheet at each end of the page, and elsewhere those that stood longest. */

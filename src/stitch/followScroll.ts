@@ -1,8 +1,9 @@
 import { clamp } from '@/helpers/clamp';
 import type { Axis } from '@/helpers/geometry';
 import { Follower } from './Follower';
-import { Frame } from './Frame';
+import { FINEST_GAP, Frame } from './Frame';
 import type { Pace } from './pacer';
+import { reachTurn } from './reachTurn';
 import type { Track } from './Track';
 import {
   LOOK_BACK_SECONDS,
@@ -14,8 +15,6 @@ import {
 const STRIDE = 0.3;
 /** The longest wait while the page moves, in seconds, so that a turn is not missed by much. */
 const MOVING_STEP = 0.25;
-/** One frame at 60 a second, and a little. */
-const FINEST_GAP = 0.02;
 /** Past this much vertical travel, in screens, the recording is not a sideways one. */
 const SETTLED_TRAVEL = 1;
 
@@ -53,8 +52,12 @@ export const followScroll = async (
   const follower = await Follower.start(await read(job.from), pace);
   /** Frames that were read but could not be placed yet, latest first. */
   const waiting: Frame[] = [];
+  /** When the latest move began. */
+  let movedFrom = job.from;
   while (follower.last.seconds < end) {
-    const { seconds } = follower.last;
+    const { last, speed, track: before } = follower;
+    const { seconds } = last;
+    const { top } = before.current;
     const frame =
       waiting.pop() ??
       (await read(Math.min(end, seconds + nextStep(follower))));
@@ -68,6 +71,12 @@ export const followScroll = async (
       continue;
     }
     const { track, tracks } = follower;
+    if (track === before && speed * follower.speed < 0) {
+      const turn = { frame: last, top, way: Math.sign(speed) };
+      const between = { from: movedFrom, to: frame.seconds };
+      await reachTurn({ ...turn, ...between }, track, read, pace);
+    }
+    if (track !== before || track.current.top !== top) movedFrom = seconds;
     if (track.axis === 'vertical' && track.travel > SETTLED_TRAVEL) {
       axes = ['vertical'];
     }

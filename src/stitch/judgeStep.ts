@@ -28,8 +28,6 @@ export interface Context {
   speed: number;
   /** Whether the page has so far moved by whole rows, as it does unless the video was scaled. */
   wholeRows?: boolean;
-  /** Whether that step reached rows that had not been seen. */
-  atEnd?: boolean;
   /** Where the screen last scrolled. */
   viewport?: Span;
   /** Where it has been seen to change without scrolling, in this pause. */
@@ -40,8 +38,6 @@ export interface Context {
 const LONGEST_JUMP = 0.45;
 /** Frames this close, in seconds, show the same page unless it was replaced outright. */
 const BRIEF = 0.13;
-/** A scroll that turns back within a longer gap than this may have shown rows that neither frame has. */
-const TURN = 0.07;
 /** A page cannot leave the screen this quickly, so what did not scroll by then changed in place. */
 const INSTANT = 0.04;
 /** A change over this much of the viewport is another page. */
@@ -137,9 +133,7 @@ export const judgeStep = (comparison: Comparison, context: Context): Step => {
     return { kind: 'changed', span };
   if (evidence) {
     const far = Math.abs(evidence.shift) > LONGEST_JUMP * screen;
-    const turned =
-      context.atEnd && gap > TURN && evidence.shift * context.speed < 0;
-    if ((far || turned) && canSplit) return { kind: 'closer' };
+    if (far && canSplit) return { kind: 'closer' };
     // A page that has barely moved passes for a wallpaper.
     const crept = Math.abs(evidence.shift) < CREEP;
     return { kind: 'moved', evidence, span, backdrop: backdrop && !crept };

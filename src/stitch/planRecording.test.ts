@@ -27,6 +27,8 @@ describe('every row once', () => {
     ['article', 'flings', ['glass', 'noise']],
     ['chat', 'bounce', ['indicator']],
     ['chat', 'bounce', ['wallpaper']],
+    ['article', 'bounce', ['hidingHeader']],
+    ['chat', 'bounce', ['hidingHeader', 'button', 'glass']],
     ['lookalike', 'down', ['noise']],
     ['lookalike', 'flings', ['indicator', 'button']],
     ['lookalike', 'down', ['ringing']],

@@ -1,39 +1,11 @@
-import { COLUMNS, GRAIN, isOuter, LONGEST_PULL } from './grid';
-import { BAND, bottomOf, distanceFrom, type Sheet } from './sheet';
+import { LONGEST_PULL } from './grid';
+import type { Sheet } from './sheet';
+import { showsNothingMore } from './showsNothingMore';
 import type { Track } from './Track';
 import type { Bars } from './types';
 
-/** Android stretches the page instead, which passes for a scroll of up to this share. */
-const LONGEST_STRETCH = 0.015;
-
-/** Among this many other frames, all but this share of a wallpaper shows between the bubbles. */
-const WALLPAPER_WITNESSES = 24;
-const UNSEEN_SHARE = 0.01;
-
-/** Whether a stretch of page shows nothing but background, or a wallpaper that others have there too. */
-const isEmpty = (
-  sheet: Sheet,
-  from: number,
-  to: number,
-  others: Sheet[],
-): boolean => {
-  const { bands, firstBand } = sheet;
-  const end = (Math.floor(to / BAND) - 1 - firstBand) * COLUMNS;
-  const first = (Math.ceil(from / BAND) + 1 - firstBand) * COLUMNS;
-  const allowed = others.length > 0 ? UNSEEN_SHARE * (end - first) : 0;
-  let odd = 0;
-  for (let cell = first; cell < end; cell++) {
-    const column = cell % COLUMNS;
-    if (isOuter(column)) continue;
-    const grey = bands[cell];
-    if (Math.abs(grey - bands[first + column]) <= GRAIN) continue;
-    const seen = others.some(
-      (other) => distanceFrom(other, cell, grey) <= 2 * GRAIN,
-    );
-    if (!seen && ++odd > allowed) return false;
-  }
-  return true;
-};
+/** Within this many rows, a page's soft edges seem to stay put. */
+const NEAREST_WITNESS = 4;
 
 /** The place that the page sprang back to from one end, if it was pulled past it. */
 const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
@@ -45,15 +17,16 @@ const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
     extreme === current.top && (!track.interrupted || pulled?.held !== 0);
   if (!pulled || extreme === 0 || closes) return extreme;
   const pullOf = ({ top }: Sheet): number => Math.abs(top - extreme);
-  const others = sheets.filter(
-    (sheet) => track.backdrop && pullOf(sheet) > LONGEST_PULL * length,
-  );
+  const { backdrop } = track;
   const sprangTo = (rest: Sheet): boolean => {
-    if (pullOf(rest) < LONGEST_STRETCH * length) return true;
-    const [from, to] = atEnd
-      ? [bottomOf(rest) - bars.end, bottomOf(pulled) - bars.end]
-      : [pulled.top + bars.start, rest.top + bars.start];
-    return isEmpty(pulled, from, to, others.slice(0, WALLPAPER_WITNESSES));
+    // Every witness adds chance matches, but a wallpaper shows only in part in each.
+    const others = sheets.filter(
+      (sheet) =>
+        sheet === rest ||
+        (pullOf(sheet) > NEAREST_WITNESS &&
+          (backdrop || pullOf(sheet) < pullOf(rest))),
+    );
+    return showsNothingMore(pulled, rest, others, { bars, backdrop });
   };
   const rests = sheets
     .filter((sheet) => sheet.held > 0 || sheet.top === 0 || sheet === current)

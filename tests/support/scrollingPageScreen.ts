@@ -14,6 +14,7 @@ import {
 export type Fault =
   | 'glass'
   | 'pinnedTabs'
+  | 'hidingHeader'
   | 'indicator'
   | 'button'
   | 'pill'
@@ -118,6 +119,11 @@ export const drawScreen = (
   if (has('button')) panel(102, height - bottom - 26 * unit, 18, 18);
   if (has('pill')) panel(48, top + 3 * unit, 32, 9);
   if (has('pinnedTabs') && scroll > 40 * unit) panel(0, top, 128, SCREEN.tabs);
+  // It scrolls away with the page, but does not follow a pull.
+  if (has('hidingHeader')) {
+    fill(screen, 0, top - scroll, width, SCREEN.tabs * unit, GROUND);
+    panel(0, top - Math.max(0, scroll), 128, SCREEN.tabs);
+  }
   for (const [y, rows] of [
     [0, top],
     [height - bottom, bottom],
