@@ -1,5 +1,6 @@
 import { clamp } from '@/helpers/clamp';
 import { findConflicts, type Conflicts } from './findConflicts';
+import { boxesIn, unloadedBands, type Box } from './findPlaceholders';
 import { isOuter } from './grid';
 import { ownBars } from './ownBars';
 import type { Pace } from './pacer';
@@ -117,8 +118,10 @@ export const coverCosts = async (
     unrest: new Float32Array(bandCount),
     witnesses: new Uint8Array(bandCount),
   }));
+  const boxes: Box[] = [];
   for (const conflicts of await findConflicts(sheets, bars, pace)) {
     shareBlame(sheets, ledgers, conflicts, bars);
+    boxes.push(...boxesIn(sheets, conflicts));
     await pace();
   }
   const [top, bottom] = [ends.first.top, bottomOf(ends.last)];
@@ -126,6 +129,8 @@ export const coverCosts = async (
     const { show, unrest, witnesses } = ledgers[index];
     // Squared, so that one witness among several who disagrees costs next to nothing.
     const covered = show.map((blame, i) => (blame / (witnesses[i] || 1)) ** 2);
+    for (const band of unloadedBands(sheet, boxes))
+      covered[band] = MOST_CELLS ** 2;
     const motion = sheet.held > 0 ? 0 : IN_MOTION;
     for (let i = 0; i < show.length; i++) {
       // The bars of the page's first and last screens are wanted.

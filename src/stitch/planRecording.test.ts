@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { PageKind } from '../../tests/support/scrollingPage';
+import { fill, waves, type PageKind } from '../../tests/support/scrollingPage';
 import {
   article,
   bottom,
@@ -98,4 +98,35 @@ it.each<[Fault[]]>([
     faults.includes('pinnedTabs') ? top - 12 : top,
   );
   expect(bars.end).toBe(bottom);
+});
+
+describe('a grey box', () => {
+  const [from, rows] = [860, 120];
+  const boxed = pageOf('article', 5);
+  fill(boxed, 0, from, boxed.width, rows, 205);
+  const shownOf = async (draw: (seconds: number) => typeof boxed) => {
+    const { cuts, times } = await plan(draw);
+    const { grey, width } = joined(times.map(draw), cuts);
+    return grey.subarray((top + from) * width, (top + from + rows) * width);
+  };
+
+  it.each([1.3, 1.5])(
+    'gives way to a picture that loads at %d s',
+    async (at) => {
+      const picture = new Uint8Array(rows * boxed.width).map((_, i) =>
+        waves(i % boxed.width, i / boxed.width, 2, 3),
+      );
+      const loaded = { ...boxed, grey: boxed.grey.slice() };
+      loaded.grey.set(picture, from * boxed.width);
+      const shown = await shownOf((seconds) =>
+        record(seconds < at ? boxed : loaded, MOVES.down).draw(seconds),
+      );
+      expect(shown.findIndex((grey, i) => grey !== picture[i])).toBe(-1);
+    },
+  );
+
+  it('does not give way to a banner', async () => {
+    const shown = await shownOf(record(boxed, MOVES.down, ['banner']).draw);
+    expect(shown.findIndex((grey) => grey !== 205)).toBe(-1);
+  });
 });
