@@ -54,7 +54,7 @@ const barAgainst = (
     if (adjoins ? differing >= NARROW : edges === 0 && differing >= WIDE)
       hidden = depth;
     if (edges < FEWEST_EDGES) continue;
-    if (hidden > usual) return hidden + SLACK;
+    if (hidden >= usual + BAND) return hidden + SLACK;
     return depth < usual - SLACK ? depth : usual;
   }
   return usual;

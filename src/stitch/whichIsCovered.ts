@@ -19,11 +19,19 @@ const standsOut = ({ bands, ground }: Sheet, cell: number): number => {
 
 /** A button is at the same place on screen in the sheets on either side. From 0 to 1. */
 const staysPut = (sheets: Sheet[], index: number, cell: number): number => {
-  const grey = sheets[index].bands[cell];
-  if (Math.abs(grey - sheets[index].ground) <= GRAIN) return 0;
+  const { bands, ground, firstBand } = sheets[index];
+  const grey = bands[cell];
+  if (Math.abs(grey - ground) <= GRAIN) return 0;
   const neighbours = [sheets[index - 1], sheets[index + 1]].filter(Boolean);
   const same = neighbours.filter(
-    (other) => distanceFrom(other, cell, grey) <= GRAIN,
+    (other) =>
+      distanceFrom(other, cell, grey) <= GRAIN &&
+      // A grey that it has at the same place on the page too is a sky, or a screen that was not scrolled.
+      !(
+        Math.abs(
+          other.bands[cell + (firstBand - other.firstBand) * COLUMNS] - grey,
+        ) <= GRAIN
+      ),
   );
   return (same.length / neighbours.length) ** 2;
 };
