@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   strip: {
     position: 'absolute',
     top: -SPACE.xl,
-    right: SPACE.xl,
+    right: SPACE.md,
     gap: 2,
     transform: [{ rotate: '10deg' }],
   },
