@@ -1,6 +1,7 @@
 import { breadthOf, type Axis } from '@/helpers/geometry';
 import { compareStrips, IN_TURN, THOROUGH } from './compareStrips';
 import { COLUMNS, GRAIN, STATUS_BAR } from './grid';
+import { doubtOf } from './judgeShifts';
 import type { Pace } from './pacer';
 import type { Strip } from './strip';
 import type { StillSource } from './types';
@@ -26,6 +27,14 @@ const areTwins = (a: Strip, b: Strip): boolean => {
     }
   }
   return true;
+};
+
+/** A list that is a whole number of its rows further on seems to have crept, but for its digits. */
+const CREEP = { rows: 2, doubt: 0.01 };
+
+const isMove = (evidence: Evidence): boolean => {
+  const rows = Math.abs(Math.round(evidence.shift));
+  return rows > CREEP.rows || (rows > 0 && doubtOf(evidence) < CREEP.doubt);
 };
 
 /** Stills seen along one axis. Each pair is compared at most once. */
@@ -61,8 +70,7 @@ export class StillSet {
       b === a + 1 ? IN_TURN : THOROUGH,
       this.pace,
     );
-    if (sure && Math.round(sure.shift) !== 0)
-      return { kind: 'moved', evidence: sure };
+    if (sure && isMove(sure)) return { kind: 'moved', evidence: sure };
     if (areTwins(first, second)) return { kind: 'twin' };
     const { above, among, below } = changes.held;
     return { kind: sure || above || among || below ? 'edited' : 'unknown' };

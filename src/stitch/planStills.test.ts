@@ -165,6 +165,13 @@ describe('images that do not', () => {
     }
   });
 
+  it('does not take a list further on for one that crept', async () => {
+    const list = makePage('lookalike', 1, 2400);
+    const result = await plan(shoot(list, [370, 1729]));
+    expect(seamsOf(result.plan)).toEqual(['untouched', 'doubtful']);
+    expect(result.better).toBeUndefined();
+  });
+
   it('cuts nothing at a missing shot', async () => {
     const { cuts } = (await plan(shoot(page, [0, 300, 1000, 1300]))).plan;
     expect(cuts.map(({ seam }) => seam)).toEqual([
