@@ -1,6 +1,7 @@
 import { ECHO, findBorders, stepsAt } from './findBorders';
 import { COLUMNS, GRAIN, STATUS_BAR, USUAL_BAR, WHOLE_BREADTH } from './grid';
 import { hasBackdrop } from './hasBackdrop';
+import type { Pace } from './pacer';
 import type { Ends, Sheet } from './sheet';
 import type { Strip } from './strip';
 import type { Bars } from './types';
@@ -89,30 +90,35 @@ const provenBar = (
   return lead < limit ? proven : usual;
 };
 
-const barOf = (
+const barOf = async (
   { strip, top, length }: Sheet,
   sheets: Sheet[],
   usual: number,
   atEnd: boolean,
-): number => {
+  pace: Pace,
+): Promise<number> => {
+  if (!strip) return 0;
   const others = sheets.flatMap((other) =>
     other.strip && Math.abs(other.top - top) > NEAREST_WITNESS * length
       ? [other.strip]
       : [],
   );
   const stride = Math.ceil(others.length / WITNESSES);
-  const proofs = others
-    .filter((_, index) => index % stride === 0)
-    .map((other) => (strip ? provenBar(strip, other, usual, atEnd) : 0));
-  return Math.max(0, ...proofs);
+  let proven = 0;
+  for (let i = 0; i < others.length; i += stride) {
+    await pace();
+    proven = Math.max(proven, provenBar(strip, others[i], usual, atEnd));
+  }
+  return proven;
 };
 
 /** The rows of the first and the last screen that surely hold none of the page. */
-export const droppableBars = (
+export const droppableBars = async (
   { first, last }: Ends,
   sheets: Sheet[],
   usual: Bars,
-): Bars => ({
-  start: barOf(first, sheets, usual.start, false),
-  end: barOf(last, sheets, usual.end, true),
+  pace: Pace,
+): Promise<Bars> => ({
+  start: await barOf(first, sheets, usual.start, false, pace),
+  end: await barOf(last, sheets, usual.end, true, pace),
 });

@@ -13,13 +13,26 @@ export const stepsAt = (
   const row = atEnd ? length - depth : depth;
   const steps: number[] = [];
   if (row < 1 || row >= length) return steps;
-  for (let cell = row * COLUMNS + 1; steps.length < COLUMNS - 2; cell++)
-    steps.push(grey[cell] - grey[cell - COLUMNS]);
+  const [above, end] = [COLUMNS, (row + 1) * COLUMNS - 1];
+  for (let cell = row * COLUMNS + 1; cell < end; cell++)
+    steps.push(grey[cell] - grey[cell - above]);
   return steps;
 };
 
-export const countOver = (steps: number[], least: number): number =>
-  steps.filter((step) => Math.abs(step) > least).length;
+/** How many of the steps are larger than `least`, and the size of them all. */
+export const measureSteps = (
+  steps: number[],
+  least: number,
+): { count: number; size: number } => {
+  let count = 0;
+  let size = 0;
+  for (let i = 0; i < steps.length; i++) {
+    const step = steps[i] < 0 ? -steps[i] : steps[i];
+    if (step > least) count++;
+    size += step;
+  }
+  return { count, size };
+};
 
 /** The depths, up to `deepest`, of sharp edges across the whole breadth: where a bar may end. */
 export const findBorders = (
@@ -28,11 +41,11 @@ export const findBorders = (
   atEnd: boolean,
 ): number[] => {
   const rows = Array.from({ length: deepest + ECHO }, (_, depth) => {
-    const steps = stepsAt(strip, depth, atEnd);
-    return {
-      across: countOver(steps, GRAIN / 4) >= WHOLE_BREADTH,
-      size: steps.reduce((sum, step) => sum + Math.abs(step), 0),
-    };
+    const { count, size } = measureSteps(
+      stepsAt(strip, depth, atEnd),
+      GRAIN / 4,
+    );
+    return { across: count >= WHOLE_BREADTH, size };
   });
   return rows.flatMap(({ across, size }, depth) => {
     if (!across || depth > deepest) return [];

@@ -45,9 +45,8 @@ export const layOutGroup = async (
 ): Promise<Page[]> => {
   const { sheets, usual } = await sheetsOf(set, group);
   if (sheets.length === 1) return sheets.map(uncut);
-  const [start, end] = [false, true].map((atEnd) =>
-    outermostSheet(sheets, atEnd),
-  );
+  const start = await outermostSheet(sheets, false, set.pace);
+  const end = await outermostSheet(sheets, true, set.pace);
   const ends = { first: start.sheet, last: end.sheet };
   return [
     ...start.rivals.map(uncut),

@@ -36,7 +36,7 @@ export const layOutPage = async (
   const ends = given ?? furthestOf(sheets);
   const costs = await coverCosts(sheets, ends, usual, pace);
   const pieces = await chooseRows(sheets, costs, ends, pace);
-  const { start, end } = droppableBars(ends, sheets, usual);
+  const { start, end } = await droppableBars(ends, sheets, usual, pace);
   // Dropping the bars must leave something of the first and the last piece.
   const room = (piece: Piece): number => piece.to - piece.from - 1;
   return {

@@ -1,5 +1,6 @@
-import { countOver, findBorders, stepsAt } from './findBorders';
+import { findBorders, measureSteps, stepsAt } from './findBorders';
 import { DEEPEST_BAR, GRAIN, WHOLE_BREADTH } from './grid';
+import type { Pace } from './pacer';
 import { bottomOf, type Sheet } from './sheet';
 
 /** In columns. */
@@ -28,7 +29,8 @@ const showsMore = (
   const leadOf = (sheet: Sheet): number => (sheet === outer ? ahead : 0);
   const edges = (sheet: Sheet, depth: number, least: number): number =>
     sheet.strip
-      ? countOver(stepsAt(sheet.strip, depth + leadOf(sheet), atEnd), least)
+      ? measureSteps(stepsAt(sheet.strip, depth + leadOf(sheet), atEnd), least)
+          .count
       : 0;
   const barOf = (sheet: Sheet, other: Sheet): number =>
     Math.max(
@@ -54,7 +56,11 @@ export interface Outermost {
 }
 
 /** The still that shows most of one end of the page: if they were cropped, not always the one that reaches furthest. */
-export const outermostSheet = (sheets: Sheet[], atEnd: boolean): Outermost => {
+export const outermostSheet = async (
+  sheets: Sheet[],
+  atEnd: boolean,
+  pace: Pace,
+): Promise<Outermost> => {
   const [furthest, ...rest] = [...sheets].sort((a, b) =>
     atEnd ? bottomOf(b) - bottomOf(a) : a.top - b.top,
   );
@@ -63,6 +69,7 @@ export const outermostSheet = (sheets: Sheet[], atEnd: boolean): Outermost => {
     const winner = showsMore(outermost.sheet, other, atEnd);
     if (winner) outermost.sheet = winner;
     else outermost.rivals.push(other);
+    await pace();
   }
   return outermost;
 };

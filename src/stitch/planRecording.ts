@@ -40,7 +40,8 @@ export const planRecording = async (
       break;
     }
     const usual = barsOf(track.votes);
-    const page = await layOutPage(withoutOverscroll(track, usual), usual, pace);
+    const sheets = await withoutOverscroll(track, usual, pace);
+    const page = await layOutPage(sheets, usual, pace);
     const pieces = earliest(page.pieces, room);
     pages.push({ ...page, pieces });
     room -= pieces.length;

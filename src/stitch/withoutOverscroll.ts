@@ -1,4 +1,5 @@
 import { LONGEST_PULL } from './grid';
+import type { Pace } from './pacer';
 import type { Sheet } from './sheet';
 import { showsNothingMore } from './showsNothingMore';
 import type { Track } from './Track';
@@ -8,7 +9,12 @@ import type { Bars } from './types';
 const NEAREST_WITNESS = 4;
 
 /** The place that the page sprang back to from one end, if it was pulled past it. */
-const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
+const restingTop = async (
+  track: Track,
+  bars: Bars,
+  atEnd: boolean,
+  pace: Pace,
+): Promise<number> => {
   const { sheets, length, current } = track;
   const extreme = atEnd ? track.lowest : track.highest;
   const pulled = sheets.find(({ top }) => top === extreme);
@@ -34,13 +40,21 @@ const restingTop = (track: Track, bars: Bars, atEnd: boolean): number => {
       (sheet) => pullOf(sheet) > 0 && pullOf(sheet) < LONGEST_PULL * length,
     )
     .sort((a, b) => pullOf(a) - pullOf(b));
-  return rests.slice(0, 2).find(sprangTo)?.top ?? extreme;
+  for (const rest of rests.slice(0, 2)) {
+    await pace();
+    if (sprangTo(rest)) return rest.top;
+  }
+  return extreme;
 };
 
 /** A track's sheets, less those that show the empty space beyond an end of the page. */
-export const withoutOverscroll = (track: Track, bars: Bars): Sheet[] => {
-  const highest = restingTop(track, bars, false);
-  const lowest = restingTop(track, bars, true);
+export const withoutOverscroll = async (
+  track: Track,
+  bars: Bars,
+  pace: Pace,
+): Promise<Sheet[]> => {
+  const highest = await restingTop(track, bars, false, pace);
+  const lowest = await restingTop(track, bars, true, pace);
   const inside = track.sheets.filter(
     ({ top }) => top >= highest && top <= lowest,
   );
