@@ -102,7 +102,7 @@ export class Follower {
       checked = { kind: 'lost' };
     if (anchor && step.kind === 'moved') {
       const { shift } = step.evidence;
-      const evidence = pagesMove(anchor, strip, step.evidence, possible);
+      const evidence = pagesMove(anchor, changes, step.evidence, possible);
       checked = { ...step, evidence };
       if (
         !follows(anchor, strip, evidence.shift) ||

@@ -1,5 +1,7 @@
 import type { Changes } from './findChanges';
 import { COLUMNS, DEEPEST_BAR, RIM, USUAL_BAR } from './grid';
+import { doubtOf } from './judgeShifts';
+import { outlineShift } from './outlineShift';
 import { sharesBars } from './sharesBars';
 import { softError } from './softError';
 import type { Strip } from './strip';
@@ -19,6 +21,8 @@ const SAMPLE = 200;
 const CHANCE = 0.15;
 /** Fewer landmarks than this prove nothing. */
 const FEW = 8;
+/** A shift with less doubt than this explains the whole screen, and leaves no room for a second. */
+const LEAVES_NOTHING = 0.015;
 
 const isAt = (
   { grey }: Strip,
@@ -73,7 +77,7 @@ export const follows = (
 /** A keyboard can slide away at one speed while the page scrolls at another, and have more detail. */
 export const pagesMove = (
   anchor: Anchor,
-  strip: Strip,
+  changes: Changes,
   best: Evidence,
   possible: Evidence[],
 ): Evidence =>
@@ -81,10 +85,12 @@ export const pagesMove = (
     .slice(0, 2)
     .find(
       ({ shift }) =>
+        doubtOf(best) > LEAVES_NOTHING &&
         Math.abs(shift) >= 1 &&
         Math.abs(shift - best.shift) > 2 &&
-        !follows(anchor, strip, best.shift, shift) &&
-        follows(anchor, strip, shift),
+        !follows(anchor, changes.b.strip, best.shift, shift) &&
+        follows(anchor, changes.b.strip, shift) &&
+        outlineShift(changes, shift) === undefined,
     ) ?? best;
 
 /** Whether the page and its bars have both gone, perhaps by fading a little in each frame. */

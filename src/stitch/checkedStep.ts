@@ -1,6 +1,7 @@
 import type { Comparison } from './compareStrips';
 import { doubtOf } from './judgeShifts';
 import { isChance, judgeStep, type Context, type Step } from './judgeStep';
+import { outlineShift } from './outlineShift';
 import type { Pace } from './pacer';
 import { FURTHEST, tellRowsApart } from './tellRowsApart';
 
@@ -57,7 +58,11 @@ export const checkedStep = async (
   const { changes } = comparison;
   const evidence = await tellRowsApart(changes, pace);
   const unsettled: Step = { kind: context.canSplit ? 'closer' : 'lost' };
-  if (!evidence || isChance(evidence, changes)) {
+  if (
+    !evidence ||
+    isChance(evidence, changes) ||
+    outlineShift(changes, evidence.shift) !== undefined
+  ) {
     if (step.kind !== 'moved') return step;
     const guessed = context.canSplit && !comparison.sure;
     const leapt = Math.abs(step.evidence.shift) > FURTHEST * changes.screen;

@@ -7,6 +7,7 @@ import {
   type Standard,
   type Verdict,
 } from './judgeShifts';
+import { outlineShift } from './outlineShift';
 import type { Pace } from './pacer';
 import { proposeShifts, type Proposal } from './proposeShifts';
 import { refineShift } from './refineShift';
@@ -87,6 +88,18 @@ const proposeAgain = (
   }));
 };
 
+/** If the best shift is that of a video in the page, the page's own takes its place. */
+const ofThePage = (verdict: Verdict, changes: Changes): Verdict => {
+  const best = verdict.possible.at(0);
+  const shift = best && outlineShift(changes, best.shift);
+  if (!best || shift === undefined) return verdict;
+  const page = { ...best, shift };
+  const others = verdict.possible
+    .slice(1)
+    .filter((other) => Math.abs(other.shift - shift) > 2);
+  return { sure: verdict.sure && page, possible: [page, ...others] };
+};
+
 /** Finds how far the page moved between two screens, and how sure that is. */
 export const compareStrips = async (
   a: Strip,
@@ -160,5 +173,8 @@ export const compareStrips = async (
     const again = proposeAgain(changes, await inFull(widest), effort.proposals);
     verdict = await weigh(again);
   }
-  return { changes, ...verdict };
+  return {
+    changes,
+    ...(effort.frames ? ofThePage(verdict, changes) : verdict),
+  };
 };

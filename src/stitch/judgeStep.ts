@@ -112,6 +112,11 @@ export const isChance = (
   { held, count }: Changes,
 ): boolean => held.among && hits < EXPLAINED * count;
 
+/** A fade seems to shift every edge by part of a row. */
+const isFade = (shift: number, sure: boolean): boolean =>
+  Math.abs(shift) < 0.5 ||
+  (!sure && Math.abs(shift) < 1 && isFractional(shift));
+
 export const judgeStep = (comparison: Comparison, context: Context): Step => {
   const { count, held, from, to, screen, backdrop } = comparison.changes;
   const { canSplit, gap, viewport, animated } = context;
@@ -128,8 +133,7 @@ export const judgeStep = (comparison: Comparison, context: Context): Step => {
       ? sure
       : (likeliest(fitting, context) ??
         (canSplit || (sure && unlikely(sure)) ? undefined : sure));
-  // A fade seems to shift every edge by part of a row.
-  if (evidence && Math.abs(evidence.shift) < (evidence === sure ? 0.5 : 1))
+  if (evidence && isFade(evidence.shift, evidence === sure))
     return { kind: 'changed', span };
   if (evidence) {
     const far = Math.abs(evidence.shift) > LONGEST_JUMP * screen;

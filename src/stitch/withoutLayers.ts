@@ -1,8 +1,7 @@
+import { FASTEST_DRIFT } from './outlineShift';
 import { fractionOf } from './refineShift';
 import type { Evidence } from './weighShift';
 
-/** A video drifts against its page by less than this share of the screen between two frames. */
-const FASTEST_DRIFT = 0.1;
 /** Two shifts are two layers if at most this share of the smaller one's bins fit both. */
 const MOST_SHARED = 0.25;
 /** A video fills most of the rows that it spans; chance matches are scattered. */
