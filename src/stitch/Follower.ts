@@ -8,6 +8,7 @@ import type { Frame } from './Frame';
 import { doubtOf } from './judgeShifts';
 import { judgeStep, type Span, type Step } from './judgeStep';
 import type { Pace } from './pacer';
+import { strainOf } from './strain';
 import { otherAxis } from './strip';
 import { SHORTEST_STAY, Track } from './Track';
 
@@ -35,6 +36,8 @@ export class Follower {
   speed = 0;
   /** For how many seconds no step has been followed. */
   lostFor = 0;
+  /** By how many rows the page stretched in the last step, unless nothing changed. */
+  strain?: number;
   /** For frames that wait their turn. It holds for as long as the screen stands still. */
   private compared = new WeakMap<Frame, Comparison>();
   private viewport?: Span;
@@ -136,6 +139,8 @@ export class Follower {
     const repeated = step.kind === 'still' && gap < LONGEST_FRAME;
     if (!repeated)
       this.speed = step.kind === 'moved' ? step.evidence.shift / gap : 0;
+    const shift = step.kind === 'moved' ? step.evidence.shift : 0;
+    this.strain = step.kind === 'still' ? undefined : strainOf(changes, shift);
     const fading =
       step.kind === 'changed' &&
       this.lostFor > 0 &&

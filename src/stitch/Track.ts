@@ -3,6 +3,7 @@ import { anchorOf, type Anchor } from './anchor';
 import { addBarVotes, noBarVotes, type BarVotes } from './barVotes';
 import type { Changes } from './findChanges';
 import { LONGEST_PULL } from './grid';
+import { LONGEST_STRETCH } from './strain';
 import { isFractional } from './refineShift';
 import { toSheet, type Sheet } from './sheet';
 import type { Strip } from './strip';
@@ -20,6 +21,15 @@ const SMALLEST_SCROLL = 0.02;
 
 /** A screen that showed for less than this, in seconds, was a transition. */
 export const SHORTEST_STAY = 0.4;
+
+/** How a track stood at one frame. */
+export interface Mark {
+  sheet: Sheet;
+  position: number;
+  moves: number;
+  fractions: number;
+  wholeRows: boolean;
+}
 
 /** An unbroken stretch of a recording, in which every frame's place on the page is known. */
 export class Track {
@@ -88,6 +98,11 @@ export class Track {
     return this.moves >= MOVES_TO_TELL && this.fractions < this.moves / 10;
   }
 
+  get mark(): Mark {
+    const { current, position, moves, fractions, wholeRows } = this;
+    return { sheet: current, position, moves, fractions, wholeRows };
+  }
+
   /** Nothing changed. The later frame is kept: the encoder has caught up and the indicator faded. */
   stay(strip: Strip, seconds: number, elapsed: number): void {
     const { held } = this.current;
@@ -114,20 +129,43 @@ export class Track {
     this.dropPassing();
     this.anchor = anchorOf(changes, evidence.shift);
     this.passing = false;
-    if (this.moves++ < BAR_MOVES) {
+    if (this.moves < BAR_MOVES) {
       addBarVotes(this.votes, this.strip, strip, evidence);
     }
-    // Screens scroll by whole rows. Fractions add up only in a recording that was scaled.
-    const whole = Math.round(evidence.shift);
-    if (isFractional(evidence.shift)) this.fractions++;
-    const scaled = this.fractions > this.moves / 4;
-    this.position += scaled ? evidence.shift : whole;
+    this.advance(evidence.shift);
     this.keep(strip, seconds, 0);
+  }
+
+  /** Places the latest frame `shift` rows from `mark`, and forgets the stretched frames between. */
+  redo({ sheet, position, moves, fractions }: Mark, shift: number): void {
+    const { id, held } = this.current;
+    [this.position, this.moves, this.fractions] = [position, moves, fractions];
+    this.advance(shift);
+    const firm = [...this.sheets.filter((one) => one.id < sheet.id), sheet];
+    const tops = [...firm.map(({ top }) => top), this.position];
+    const reach = LONGEST_STRETCH * this.length;
+    const [from, to] = [Math.min(...tops) - reach, Math.max(...tops) + reach];
+    // Rows that only a stretched frame shows are better than none.
+    const beyond = this.sheets.filter(
+      (one) => one !== this.current && (one.top < from || one.top > to),
+    );
+    this.sheets = [...firm, ...beyond];
+    this.highest = Math.min(...this.sheets.map(({ top }) => top));
+    this.lowest = Math.max(...this.sheets.map(({ top }) => top));
+    this.keep(this.strip, id, held);
   }
 
   /** Takes in a frame that was passed over. */
   add(strip: Strip, seconds: number, top: number): void {
     this.store(toSheet(strip, seconds, top, 0));
+  }
+
+  /** Screens scroll by whole rows. Fractions add up only in a recording that was scaled. */
+  private advance(shift: number): void {
+    this.moves++;
+    if (isFractional(shift)) this.fractions++;
+    const scaled = this.fractions > this.moves / 4;
+    this.position += scaled ? shift : Math.round(shift);
   }
 
   private dropPassing(): void {

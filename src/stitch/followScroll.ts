@@ -1,9 +1,10 @@
 import { clamp } from '@/helpers/clamp';
 import type { Axis } from '@/helpers/geometry';
 import { Follower } from './Follower';
+import { Footing } from './Footing';
 import { FINEST_GAP, Frame } from './Frame';
 import type { Pace } from './pacer';
-import { reachTurn } from './reachTurn';
+import { lookAroundStop, reachTurn } from './reachTurn';
 import type { Track } from './Track';
 import {
   LOOK_BACK_SECONDS,
@@ -50,6 +51,7 @@ export const followScroll = async (
     return Frame.read(source, seconds, axes, pace);
   };
   const follower = await Follower.start(await read(job.from), pace);
+  const footing = new Footing(follower.last, follower.track, pace);
   /** Frames that were read but could not be placed yet, latest first. */
   const waiting: Frame[] = [];
   /** When the latest move began. */
@@ -71,12 +73,14 @@ export const followScroll = async (
       continue;
     }
     const { track, tracks } = follower;
-    if (track === before && speed * follower.speed < 0) {
+    if (track === before && speed !== 0 && speed * follower.speed <= 0) {
       const turn = { frame: last, top, way: Math.sign(speed) };
       const between = { from: movedFrom, to: frame.seconds };
-      await reachTurn({ ...turn, ...between }, track, read, pace);
+      const look = follower.speed === 0 ? lookAroundStop : reachTurn;
+      await look({ ...turn, ...between }, track, read, pace);
     }
     if (track !== before || track.current.top !== top) movedFrom = seconds;
+    await footing.check(frame, track, follower.strain);
     if (track.axis === 'vertical' && track.travel > SETTLED_TRAVEL) {
       axes = ['vertical'];
     }

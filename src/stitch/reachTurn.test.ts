@@ -37,3 +37,22 @@ it.each<[PageKind, Fault[], number]>([
     }
   },
 );
+
+it.each([1, -1])(
+  'keeps the furthest rows of a turn that has stopped by the next read, going %d',
+  async (way) => {
+    const page = pageOf('article', 2);
+    // Ten rows a frame out, and four a frame back for ten frames.
+    const scrollAt = (seconds: number) => {
+      const frame = Math.round(seconds * 60) - 64;
+      const back =
+        frame < 0 ? 10 * Math.min(50, -frame) : 4 * Math.min(10, frame);
+      return 900 + way * (500 - back);
+    };
+    const { times } = await plan(
+      (seconds) => drawScreen(page, scrollAt(seconds), seconds, []),
+      2.4,
+    );
+    expect(times.map(scrollAt).at(way > 0 ? -1 : 0)).toBe(900 + way * 500);
+  },
+);

@@ -1,12 +1,13 @@
 import { follows } from './anchor';
-import { checkedStep } from './checkedStep';
-import { compareStrips, QUICK } from './compareStrips';
 import { FINEST_GAP, type Frame } from './Frame';
 import type { Pace } from './pacer';
+import { rigidShift } from './rigidShift';
 import type { Track } from './Track';
 
 /** A page goes no further than this many screens between two reads and back. */
 const FURTHEST = 0.45;
+/** A finger takes longer than this, in seconds, to bring a page back and stop it. */
+const QUICKEST_RETURN = 0.13;
 
 /** Where a scroll turned back. */
 export interface Turn {
@@ -27,18 +28,17 @@ const topOf = async (
   track: Track,
   pace: Pace,
 ): Promise<number | undefined> => {
-  const { axis, anchor, current, wholeRows } = track;
-  const [a, b] = [await known.frame.strip(axis), await frame.strip(axis)];
-  const gap = Math.abs(frame.seconds - known.frame.seconds);
-  const step = await checkedStep(
-    await compareStrips(a, b, QUICK, pace),
-    { gap, canSplit: true, speed: 0, wholeRows },
-    pace,
-  );
-  if (step.kind !== 'moved') return undefined;
-  const top = known.top + Math.round(step.evidence.shift);
-  return anchor && follows(anchor, b, top - current.top) ? top : undefined;
+  const { axis, anchor, current } = track;
+  const shift = await rigidShift(known.frame, frame, track, pace);
+  if (!shift || !anchor) return undefined;
+  const top = known.top + Math.round(shift);
+  const strip = await frame.strip(axis);
+  return follows(anchor, strip, top - current.top) ? top : undefined;
 };
+
+const isNearEnd = (track: Track, top: number, way: number): boolean =>
+  (way > 0 ? track.lowest - top : top - track.highest) <=
+  FURTHEST * track.length;
 
 /** Near an end of the page, narrows in on the frame that went furthest, which may show rows that no other has. */
 export const reachTurn = async (
@@ -48,8 +48,7 @@ export const reachTurn = async (
   pace: Pace,
 ): Promise<void> => {
   const { way } = turn;
-  const end = way > 0 ? track.lowest : track.highest;
-  if (way * (end - turn.top) > FURTHEST * track.length) return;
+  if (!isNearEnd(track, turn.top, way)) return;
   let best = turn;
   for (;;) {
     const { seconds } = best.frame;
@@ -63,5 +62,30 @@ export const reachTurn = async (
       top !== undefined && way * (top - best.top) > 0
         ? { ...best, frame, top, [side === 'from' ? 'to' : 'from']: seconds }
         : { ...best, [side]: frame.seconds };
+  }
+};
+
+/** A page that seems to have stopped may have gone further between two reads, and come back. */
+export const lookAroundStop = async (
+  stop: Turn,
+  track: Track,
+  read: (seconds: number) => Promise<Frame>,
+  pace: Pace,
+): Promise<void> => {
+  const { frame, top, way } = stop;
+  if (!isNearEnd(track, top, way)) return;
+  for (const side of ['from', 'to'] as const) {
+    if (Math.abs(stop[side] - frame.seconds) < QUICKEST_RETURN) continue;
+    const between = await read((stop[side] + frame.seconds) / 2);
+    const found = await topOf(between, stop, track, pace);
+    if (found === undefined || way * (found - top) <= 0) continue;
+    track.add(await between.strip(track.axis), between.seconds, found);
+    const turn = { ...stop, frame: between, top: found };
+    return reachTurn(
+      { ...turn, [side === 'from' ? 'to' : 'from']: frame.seconds },
+      track,
+      read,
+      pace,
+    );
   }
 };

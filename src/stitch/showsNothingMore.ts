@@ -1,13 +1,12 @@
 import { findBorders } from './findBorders';
 import { sameEdge } from './findChanges';
 import { COLUMN_BITS, COLUMNS, DEEPEST_BAR, GRAIN, isOuter } from './grid';
+import { LONGEST_STRETCH } from './strain';
 import { ownBars } from './ownBars';
 import type { Sheet } from './sheet';
 import type { Strip } from './strip';
 import type { Bars } from './types';
 
-/** Android stretches the page instead of pulling it, which passes for a scroll of up to this share. */
-const LONGEST_STRETCH = 0.015;
 /** More of the detail than this keeps its distances in a page that was not stretched. */
 const RIGID_SHARE = 0.75;
 /** An edge this near to a bar is partly the bar's. */
@@ -68,7 +67,7 @@ export const showsNothingMore = (
   // A button may have been counted in the bar, and a header that hides may not.
   const outer =
     (findBorders(strip, bars[side], atEnd).at(-1) ?? bars[side]) + BY_THE_BAR;
-  const inner = own[side] + pull;
+  const inner = Math.max(own[side], bars[side]) + pull;
   const edges = atEnd
     ? edgesIn(strip, length - inner, length - outer)
     : edgesIn(strip, outer, inner);

@@ -162,6 +162,21 @@ export const drawScreen = (
   return screen;
 };
 
+/** Android's overscroll: the page stays at its start (`pull` < 0) or end, and its far side moves by `pull` rows. */
+export const stretched = (screen: Picture, pull: number): Picture => {
+  const { width, height, grey } = screen;
+  const { top, bottom } = layoutOf(screen);
+  const [rows, was] = [height - top - bottom, grey.slice()];
+  for (let y = 0; y < rows; y++) {
+    const from = top + y + (pull * (pull < 0 ? y : rows - 1 - y)) / rows;
+    const [at, blend] = [Math.floor(from) * width, from % 1];
+    for (let x = 0; x < width; x++)
+      grey[(top + y) * width + x] =
+        was[at + x] + blend * (was[at + width + x] - was[at + x]) + 0.5;
+  }
+  return screen;
+};
+
 /** Lays a keyboard or a sheet over `screen`, from row `from` to its foot. It keeps its look as it slides. */
 export const slideOver = (screen: Picture, from: number): Picture => {
   const sheet = makePage('article', 77, screen.height, screen.width);
