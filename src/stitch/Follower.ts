@@ -71,12 +71,13 @@ export class Follower {
     let comparison = await this.compare(frame, axis);
     let step = await checkedStep(comparison, context, this.pace);
     const across = otherAxis(axis);
-    const unplaced =
-      step.kind !== 'still' &&
+    // Frames are read out of order, so either of the two may lack the other direction.
+    const mayHaveTurned =
+      [this.last, frame].every((one) => one.has(across)) &&
+      !['still', 'moved'].includes(step.kind) &&
       comparison.possible.every((one) => doubtOf(one) > PLAUSIBLE) &&
-      step.kind !== 'moved' &&
       !isConfined(comparison.changes);
-    if (unplaced && this.track.travel < 1 && frame.has(across)) {
+    if (mayHaveTurned && this.track.travel < 1) {
       const sideways = await this.compare(frame, across);
       const turned = judgeStep(sideways, { gap, canSplit, speed: 0 });
       if (turned.kind === 'moved')

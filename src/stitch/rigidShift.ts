@@ -12,6 +12,7 @@ export const rigidShift = async (
   { axis, wholeRows }: Track,
   pace: Pace,
 ): Promise<number | undefined> => {
+  if (!known.has(axis) || !frame.has(axis)) return undefined;
   const [a, b] = [await known.strip(axis), await frame.strip(axis)];
   const gap = Math.abs(frame.seconds - known.seconds);
   const comparison = await compareStrips(a, b, QUICK, pace);
