@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
+    // At most three across, so that a tablet's rows are even.
+    minWidth: '30%',
     alignSelf: 'stretch',
     gap: SPACE.sm,
     padding: SPACE.md,
