@@ -73,11 +73,14 @@ export class Follower {
     const across = otherAxis(axis);
     // Frames are read out of order, so either of the two may lack the other direction.
     const mayHaveTurned =
-      [this.last, frame].every((one) => one.has(across)) &&
-      !['still', 'moved'].includes(step.kind) &&
+      this.last.has(across) &&
+      frame.has(across) &&
+      this.track.travel < 1 &&
+      step.kind !== 'still' &&
+      step.kind !== 'moved' &&
       comparison.possible.every((one) => doubtOf(one) > PLAUSIBLE) &&
       !isConfined(comparison.changes);
-    if (mayHaveTurned && this.track.travel < 1) {
+    if (mayHaveTurned) {
       const sideways = await this.compare(frame, across);
       const turned = judgeStep(sideways, { gap, canSplit, speed: 0 });
       if (turned.kind === 'moved')
